@@ -1,0 +1,39 @@
+function createCurrencyFormat(currency: string): Intl.NumberFormat {
+  return new Intl.NumberFormat("en-US", { style: "currency", currency });
+}
+
+/** Returns the number of minor-unit digits of `currency`: 2 for USD, 0 for JPY. */
+export function getFractionDigitCount(currency: string): number {
+  return (
+    createCurrencyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2
+  );
+}
+
+/** Formats `amountCents`, in minor units of `currency`, as "$15.00". */
+export function formatMoney(amountCents: number, currency: string): string {
+  return createCurrencyFormat(currency).format(
+    amountCents / 10 ** getFractionDigitCount(currency),
+  );
+}
+
+/** Formats `amountCents` with no symbol or grouping, as "15.00", for inputs and spreadsheets. */
+export function formatDecimalAmount(
+  amountCents: number,
+  currency: string,
+): string {
+  const digitCount = getFractionDigitCount(currency);
+  return (amountCents / 10 ** digitCount).toFixed(digitCount);
+}
+
+/** Parses "15", "15.5" or "15,50" into minor units. Returns null for any other text, including the ambiguous "1,500". */
+export function parseDecimalAmount(
+  text: string,
+  currency: string,
+): number | null {
+  const digitCount = getFractionDigitCount(currency);
+  const [, integerPart, fractionPart = ""] =
+    /^(\d{1,9})(?:[.,](\d*))?$/.exec(text.trim()) ?? [];
+  if (integerPart === undefined || fractionPart.length > digitCount)
+    return null;
+  return Number(integerPart + fractionPart.padEnd(digitCount, "0"));
+}
