@@ -1,0 +1,43 @@
+import { createTransport } from "nodemailer";
+import { GATEWAY_TIMEOUT_MS } from "../gateway.ts";
+import type { Mailer } from "./mailer.ts";
+
+const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
+
+export function createSmtpMailer({
+  smtpUrl,
+  from,
+  timeoutMs = GATEWAY_TIMEOUT_MS,
+}: {
+  smtpUrl: string;
+  from: string;
+  timeoutMs?: number;
+}): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    // Without `requireTLS`, the password is sent in clear text when the server offers no STARTTLS.
+    requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(smtpUrl).hostname),
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
+  });
+
+  // The transport's timeouts apply to each step; this one applies to the whole exchange.
+  function enforceTimeout(exchange: Promise<unknown>): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => {
+        reject(new Error(`SMTP exchange timed out after ${timeoutMs} ms`));
+      }, timeoutMs);
+      void exchange
+        .then(() => resolve(), reject)
+        .finally(() => clearTimeout(timer));
+    });
+  }
+
+  return {
+    sendMail: ({ to, subject, text, html }) =>
+      enforceTimeout(transport.sendMail({ from, to, subject, text, html })),
+    verifyConnection: () => enforceTimeout(transport.verify()),
+  };
+}
