@@ -4,21 +4,24 @@ import type { ConfigContext, ExpoConfig } from "expo/config";
 export default function createAppConfig({
   config,
 }: ConfigContext): Partial<ExpoConfig> {
-  const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
-  if (!GOOGLE_SERVICES_JSON && !GOOGLE_SERVICES_PLIST) return config;
-  if (!GOOGLE_SERVICES_JSON || !GOOGLE_SERVICES_PLIST) {
+  const androidFilePath = process.env.GOOGLE_SERVICES_JSON;
+  const iosFilePath = process.env.GOOGLE_SERVICES_PLIST;
+  if (!androidFilePath && !iosFilePath) return config;
+  if (!androidFilePath || !iosFilePath) {
     throw new Error(
       "GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST must be set together, received only one",
     );
   }
   return {
     ...config,
-    android: { ...config.android, googleServicesFile: GOOGLE_SERVICES_JSON },
-    ios: { ...config.ios, googleServicesFile: GOOGLE_SERVICES_PLIST },
+    android: { ...config.android, googleServicesFile: androidFilePath },
+    ios: { ...config.ios, googleServicesFile: iosFilePath },
     plugins: [
       ...(config.plugins ?? []),
       "@react-native-firebase/app",
       "@react-native-firebase/crashlytics",
+      // Firebase's Swift packages support only dynamic linkage.
+      ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
     ],
     extra: { ...config.extra, hasFirebase: true },
   };
