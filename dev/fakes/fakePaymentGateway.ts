@@ -57,10 +57,7 @@ function sumRefunds(refunds: FakeRefund[], status: Refund["status"]): number {
 }
 
 function getRefundableCents(payment: FakePayment): number {
-  if (payment.status !== "succeeded")
-    throw new Error(
-      `Cannot refund payment ${payment.id} with status "${payment.status}"`,
-    );
+  if (payment.status !== "succeeded") return 0;
   return (
     payment.amountCents -
     payment.refundedCents -
@@ -140,6 +137,7 @@ export function createFakePaymentGateway({
     async createRefund({ paymentIntentId, refundId }) {
       await gateway.verifyConnection();
       const payment = getPayment(paymentIntentId);
+      if (payment.status !== "succeeded") return REFUND_RESULTS.fail;
       let refund = payment.refunds.find(({ id }) => id === refundId);
       if (!refund) {
         const amountCents = getRefundableCents(payment);

@@ -1,104 +1,32 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
-import type { z } from "zod";
 import { GATEWAY_TIMEOUT_MS } from "../gateway.ts";
+import { createHttpClient, parseJson, type HttpClient } from "../httpClient.ts";
 import {
-  createHttpClient,
-  createStatusError,
-  parseJson,
-  parseResponseBody,
-  type HttpClient,
-  type HttpResponse,
-} from "../httpClient.ts";
-import {
+  convertPayment,
+  convertRefund,
   createdPaymentSchema,
-  errorSchema,
+  ERROR_CODES,
+  getError,
+  getRefundedCents,
+  isPaymentNotFound,
+  parseResponse,
   paymentSchema,
   refundSchema,
+  sumRefunds,
   webhookSchema,
   type HyperswitchPayment,
-  type HyperswitchRefund,
-} from "./hyperswitchSchemas.ts";
-import type {
-  PaymentGateway,
-  PaymentIntent,
-  Refund,
-} from "./paymentGateway.ts";
+} from "./hyperswitchResponses.ts";
+import type { PaymentGateway, Refund } from "./paymentGateway.ts";
 import { verifyWebhookSignature } from "./webhookSignature.ts";
 
 const SESSION_EXPIRY_SECONDS = 600;
-
-const ERROR_CODES = {
-  locked: "HE_00",
-  duplicate: "HE_01",
-  notFound: "HE_02",
-  refundExceedsPayment: "IR_13",
-  wrongState: "IR_16",
-};
 
 // During 3-D Secure, Hyperswitch accepts a cancellation without informing the processor, which can still capture.
 const CANCELLABLE_STATUSES = [
   "requires_payment_method",
   "requires_confirmation",
 ];
-
-const FINAL_STATUSES: Record<string, PaymentIntent["status"]> = {
-  succeeded: "succeeded",
-  cancelled_post_capture: "succeeded",
-  failed: "failed",
-  cancelled: "failed",
-  expired: "failed",
-};
-
-function getErrorCode(response: HttpResponse): string | undefined {
-  return errorSchema.safeParse(response.body).data?.error.code;
-}
-
-/** Checks the body for an error first, because some errors have HTTP status 200. */
-function parseResponse<Body>(
-  response: HttpResponse,
-  schema: z.ZodType<Body>,
-): Body {
-  const error = errorSchema.safeParse(response.body).data?.error;
-  if (!error) return parseResponseBody(response, schema);
-  throw new Error(
-    `${createStatusError(response).message} with ${error.code}: ${error.message}`,
-  );
-}
-
-function sumAmounts(refunds: HyperswitchRefund[]): number {
-  return refunds.reduce((totalCents, { amount }) => totalCents + amount, 0);
-}
-
-function getRefundedCents(payment: HyperswitchPayment): number {
-  return payment.status === "cancelled_post_capture"
-    ? payment.amount
-    : sumAmounts(
-        payment.refunds.filter(({ status }) => status === "succeeded"),
-      );
-}
-
-function convertPayment(payment: HyperswitchPayment): PaymentIntent {
-  const status = FINAL_STATUSES[payment.status] ?? "pending";
-  return {
-    id: payment.payment_id,
-    status,
-    amountCents: payment.amount,
-    currency: payment.currency,
-    refundedCents: getRefundedCents(payment),
-    failureMessage:
-      status === "succeeded" ? null : (payment.error_message ?? null),
-  };
-}
-
-function convertRefund({ status, error_message }: HyperswitchRefund): Refund {
-  if (status === "failed")
-    return { status, failureMessage: error_message ?? null };
-  return {
-    status: status === "succeeded" ? status : "pending",
-    failureMessage: null,
-  };
-}
 
 export function createHyperswitchGateway({
   apiUrl,
@@ -125,7 +53,7 @@ export function createHyperswitchGateway({
     const response = await sendSingleRequest(request);
     if (
       response.statusCode !== 422 ||
-      getErrorCode(response) !== ERROR_CODES.locked
+      getError(response)?.code !== ERROR_CODES.locked
     )
       return response;
     await sleep(retryDelayMs);
@@ -138,8 +66,7 @@ export function createHyperswitchGateway({
   ): Promise<HyperswitchPayment | null> {
     const path = `/payments/${encodeURIComponent(paymentId)}?force_sync=true`;
     const response = await sendRequest({ method: "GET", path, signal });
-    // A 404 without this code comes from a proxy or a wrong `apiUrl` and says nothing about the payment.
-    return getErrorCode(response) === ERROR_CODES.notFound
+    return isPaymentNotFound(response)
       ? null
       : parseResponse(response, paymentSchema);
   }
@@ -191,7 +118,7 @@ export function createHyperswitchGateway({
           signal,
         });
         payment =
-          getErrorCode(response) === ERROR_CODES.wrongState
+          getError(response)?.code === ERROR_CODES.wrongState
             ? await retrievePayment(paymentIntentId, signal)
             : parseResponse(response, paymentSchema);
       }
@@ -209,11 +136,7 @@ export function createHyperswitchGateway({
         return retrieveRefund(refundId, signal);
 
       // The default amount is the whole payment, which Hyperswitch refuses after a partial refund.
-      const pendingCents = sumAmounts(
-        payment.refunds.filter(
-          (refund) => convertRefund(refund).status === "pending",
-        ),
-      );
+      const pendingCents = sumRefunds(payment, "pending");
       const amount = payment.amount - getRefundedCents(payment) - pendingCents;
       if (amount <= 0)
         return {
@@ -227,11 +150,16 @@ export function createHyperswitchGateway({
         body: { payment_id: paymentIntentId, refund_id: refundId, amount },
         signal,
       });
-      const errorCode = getErrorCode(response);
-      return errorCode === ERROR_CODES.duplicate ||
-        errorCode === ERROR_CODES.refundExceedsPayment
-        ? retrieveRefund(refundId, signal)
-        : convertRefund(parseResponse(response, refundSchema));
+      const error = getError(response);
+      if (
+        error?.code === ERROR_CODES.duplicate ||
+        error?.code === ERROR_CODES.refundExceedsPayment
+      )
+        return retrieveRefund(refundId, signal);
+      // A refusal, such as that of a payment past the refund age limit, does not change with a retry.
+      if (error && response.statusCode === 400)
+        return { status: "failed", failureMessage: error.message };
+      return convertRefund(parseResponse(response, refundSchema));
     },
 
     parseWebhookEvent(rawBody, headers) {
