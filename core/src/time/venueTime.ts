@@ -81,3 +81,8 @@ export function resolveTimeRange(
     endMs: resolveInstant(endDate, end, timeZone).getTime(),
   };
 }
+
+/** Returns `instant` plus `offsetMs` as ISO 8601 text. */
+export function shiftInstant(instant: Instant, offsetMs: number): string {
+  return new Date(new Date(instant).getTime() + offsetMs).toISOString();
+}

@@ -1,0 +1,92 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import { Pool, type PoolClient } from "pg";
+import type { Logger } from "pino";
+
+/** The pool or an open transaction. Repository functions take one as their first parameter. */
+export type Executor = NodePgDatabase & { $client: Pool | PoolClient };
+export type Database = NodePgDatabase & { $client: Pool };
+export type Transaction = NodePgDatabase & { $client: PoolClient };
+
+const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    application_name: "hotcue",
+    max: 10,
+    keepAlive: true,
+    connectionTimeoutMillis: 8_000,
+    // Releases the row locks of a process that stopped mid-transaction.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // An "error" event with no listener ends the process, and the pool listens only to idle clients.
+  pool.on("connect", (client) => {
+    client.on("error", (error) =>
+      logger.warn({ err: error }, "database connection lost"),
+    );
+  });
+  pool.on("error", (error) =>
+    logger.debug({ err: error }, "idle database connection removed"),
+  );
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+function memoizeByKey<Key extends object, Value>(
+  createValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new WeakMap<Key, Value>();
+  return (key) => {
+    let value = values.get(key);
+    if (value === undefined) {
+      value = createValue(key);
+      values.set(key, value);
+    }
+    return value;
+  };
+}
+
+/**
+ * Builds a `.prepare()`d query once for each executor. Use it on frequent paths:
+ * building the SQL text takes as long as running it.
+ */
+export const definePreparedQuery: <Query>(
+  prepareQuery: (executor: Executor) => Query,
+) => (executor: Executor) => Query = memoizeByKey;
+
+// One Drizzle instance for each connection, so that prepared queries are reused across transactions.
+const getClientExecutor = memoizeByKey((client: PoolClient): Transaction =>
+  drizzle(client, DRIZZLE_OPTIONS),
+);
+
+/**
+ * Runs `callback` at READ COMMITTED. It must make no network call and use no executor
+ * but `transaction`: waiting for a second connection can exhaust the pool.
+ * Lock order: users, studios, events, orders, then bookings, guest passes and tickets.
+ */
+export async function runInTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  const transaction = getClientExecutor(client);
+  let isClientBroken = false;
+  try {
+    await client.query("begin");
+    const result = await callback(transaction);
+    await client.query("commit");
+    return result;
+  } catch (error) {
+    await client.query("rollback").catch(() => (isClientBroken = true));
+    throw error;
+  } finally {
+    client.release(isClientBroken);
+  }
+}
+
+/** Returns the row of a statement that always yields one, such as an INSERT with RETURNING. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1)
+    throw new Error(`Expected 1 row, received ${rows.length}`);
+  return row;
+}

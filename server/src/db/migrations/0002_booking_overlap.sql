@@ -1,0 +1,3 @@
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_no_overlap"
+EXCLUDE USING gist ("studio_id" WITH =, tstzrange("starts_at", "ends_at") WITH &&)
+WHERE ("state" = 'confirmed');

@@ -1,0 +1,104 @@
+import { ORDER_STATES, TICKET_STATES } from "@hotcue/core/model";
+import { sql } from "drizzle-orm";
+import {
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { column } from "../columns.ts";
+import { images } from "./images.ts";
+import { users } from "./users.ts";
+
+export const events = pgTable(
+  "events",
+  {
+    id: column.id(),
+    title: text().notNull(),
+    description: text().notNull().default(""),
+    startsAt: column.instant().notNull(),
+    endsAt: column.instant().notNull(),
+    priceCents: integer().notNull(),
+    capacity: integer().notNull(),
+    /** Seats of paid orders. */
+    sold: integer().notNull().default(0),
+    /** Seats of orders stored as pending, including lapsed holds that are not yet released. */
+    held: integer().notNull().default(0),
+    imageId: uuid().references(() => images.id),
+    cancelledAt: column.instant(),
+    archivedAt: column.instant(),
+  },
+  (table) => [
+    check(
+      "events_within_capacity",
+      sql`sold >= 0 and held >= 0 and sold + held <= capacity`,
+    ),
+    index().on(table.startsAt, table.id),
+    index().on(table.endsAt),
+  ],
+);
+
+export const orderState = pgEnum("order_state", ORDER_STATES);
+
+export const orders = pgTable(
+  "orders",
+  {
+    id: column.id(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    quantity: integer().notNull(),
+    amountCents: integer().notNull(),
+    currency: text().notNull(),
+    /** Null for an order that costs nothing. */
+    paymentIntentId: text().unique("orders_payment_intent_id_unique"),
+    state: orderState().notNull(),
+    holdExpiresAt: column.instant(),
+    idempotencyKey: uuid(),
+    createdAt: column.instant().notNull(),
+    paidAt: column.instant(),
+  },
+  (table) => [
+    index().on(table.eventId, table.createdAt, table.id),
+    index().on(table.userId, table.createdAt),
+    uniqueIndex()
+      .on(table.eventId, table.userId)
+      .where(sql`state = 'pending'`),
+    uniqueIndex()
+      .on(table.userId, table.idempotencyKey)
+      .where(sql`idempotency_key is not null`),
+  ],
+);
+
+export const ticketState = pgEnum("ticket_state", TICKET_STATES);
+
+export const tickets = pgTable(
+  "tickets",
+  {
+    id: column.id(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    secret: text().notNull(),
+    state: ticketState().notNull().default("valid"),
+    usedAt: column.instant(),
+  },
+  (table) => [
+    index().on(table.orderId),
+    index().on(table.eventId),
+    index().on(table.ownerId),
+  ],
+);

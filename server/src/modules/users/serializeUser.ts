@@ -1,0 +1,30 @@
+import type { OwnUser, User } from "@hotcue/core/api/me";
+import type { VenueTime } from "@hotcue/core/model";
+import { getMembershipStatus } from "@hotcue/core/rules/membership";
+import { resolveNotificationSettings } from "@hotcue/core/rules/notificationSettings";
+import type { UserRow } from "./repository.ts";
+
+export function serializeUser(user: UserRow, venueTime: VenueTime): User {
+  const { id, email, displayName, role, tierId, expiresAt, createdAt } = user;
+  return {
+    id,
+    email: email ?? "",
+    displayName,
+    role,
+    tierId,
+    expiresAt,
+    createdAt,
+    status: getMembershipStatus(user, venueTime),
+  };
+}
+
+/** Includes `qrSecret`: only for a response to `user`. */
+export function serializeOwnUser(user: UserRow, venueTime: VenueTime): OwnUser {
+  return {
+    ...serializeUser(user, venueTime),
+    qrSecret: user.qrSecret,
+    notificationSettings: resolveNotificationSettings(
+      user.notificationSettings,
+    ),
+  };
+}
