@@ -42,19 +42,15 @@ export function registerErrorHandlers(app: FastifyInstance): void {
         .headers(refusalError.headers)
         .send(refusalError.refusal);
     request.log.error({ err: error }, "request failed");
-    return reply
-      .code(500)
-      .send({
-        code: "internal_error",
-        message: "Something went wrong on our side. Please try again.",
-      });
+    return reply.code(500).send({
+      code: "internal_error",
+      message: "Something went wrong on our side. Please try again.",
+    });
   });
   app.setNotFoundHandler((_request, reply) =>
-    reply
-      .code(404)
-      .send({
-        code: "not_found",
-        message: "There is nothing at this address.",
-      }),
+    reply.code(404).send({
+      code: "not_found",
+      message: "There is nothing at this address.",
+    }),
   );
 }
