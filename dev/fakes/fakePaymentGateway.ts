@@ -75,9 +75,8 @@ function convertPayment(payment: FakePayment): PaymentIntent {
   return { id, status, amountCents, currency, refundedCents, failureMessage };
 }
 
-export function createFakePaymentGateway({
-  publicUrl,
-}: {
+/** `config.publicUrl` is read on each call, because an ephemeral port is known only after the server listens. */
+export function createFakePaymentGateway(config: {
   publicUrl: string;
 }): FakePaymentGateway {
   const payments = new Map<string, FakePayment>();
@@ -114,7 +113,7 @@ export function createFakePaymentGateway({
           return sumRefunds(refunds, "succeeded");
         },
       });
-      return { checkoutUrl: `${publicUrl}/dev/payments/${id}` };
+      return { checkoutUrl: `${config.publicUrl}/dev/payments/${id}` };
     },
 
     async getPaymentIntent(paymentIntentId) {
