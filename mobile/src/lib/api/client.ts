@@ -1,0 +1,157 @@
+import {
+  buildPath,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+} from "@hotcue/core/api/endpoint";
+import { refusalSchema } from "@hotcue/core/api/fields";
+import { MINUTE_MS, SECOND_MS } from "@hotcue/core/time/units";
+import axios, {
+  isCancel,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from "axios";
+import {
+  ConnectionError,
+  RefusalError,
+  UNEXPECTED_ERROR_MESSAGE,
+} from "@/src/lib/api/errors";
+import { createUploadBody, type PickedFile } from "@/src/lib/api/upload";
+import { getDependencies } from "@/src/lib/dependencies";
+import { endSession } from "@/src/lib/session";
+import { useConnectivityStore } from "@/src/stores/connectivity";
+import { useSessionStore } from "@/src/stores/session";
+
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+export const FILE_TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** What a reverse proxy answers while the API is down. */
+const GATEWAY_STATUS_CODES = [502, 503, 504];
+
+/** The `params`, `query`, `body` and `file` that endpoint `E` declares. */
+export type RequestInput<E extends Endpoint> = EndpointInput<E> &
+  (E extends { upload: object } ? { file: PickedFile } : unknown);
+
+export type RequestParts = {
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+  body?: unknown;
+  file?: PickedFile;
+};
+
+type RequestOptions = {
+  timeoutMs?: number;
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+};
+
+/** Resolves a path against the API's address. An absolute URL is returned unchanged. */
+export function resolveApiUrl(
+  url: string,
+  query?: RequestParts["query"],
+): string {
+  return axios.getUri({
+    baseURL: getDependencies().apiUrl,
+    url,
+    params: query,
+  });
+}
+
+export function buildEndpointUrl<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+): string {
+  const { params, query } = input as RequestParts;
+  return resolveApiUrl(buildPath(endpoint.path, params), query);
+}
+
+/** Returns the bearer header when `url` belongs to the API, and no header for any other host. */
+export function getAuthorizationHeaders(url: string): Record<string, string> {
+  const { token } = useSessionStore.getState();
+  return token !== null && url.startsWith(resolveApiUrl("/"))
+    ? { Authorization: `Bearer ${token}` }
+    : {};
+}
+
+function reportConnectionFailure(): never {
+  useConnectivityStore.setState({ isOffline: true });
+  throw new ConnectionError();
+}
+
+/** Sends one request to the absolute `url` and updates the connectivity and session state from its outcome. */
+export async function sendRequest<Data>(
+  url: string,
+  config: AxiosRequestConfig,
+): Promise<Data> {
+  const authorizationHeaders = getAuthorizationHeaders(url);
+  let response: AxiosResponse<Data>;
+  try {
+    response = await axios.request<Data>({
+      timeout: REQUEST_TIMEOUT_MS,
+      ...config,
+      url,
+      headers: { ...authorizationHeaders, ...config.headers },
+      validateStatus: null,
+    });
+  } catch (error) {
+    if (isCancel(error)) throw error;
+    reportConnectionFailure();
+  }
+
+  const { status, data } = response;
+  const refusal =
+    status >= 400 ? refusalSchema.safeParse(data).data : undefined;
+  if (!refusal && GATEWAY_STATUS_CODES.includes(status))
+    reportConnectionFailure();
+  useConnectivityStore.setState({ isOffline: false });
+  if (status < 400) return data;
+
+  // A late 401 for a previous token must not end the current session.
+  const isCurrentToken =
+    authorizationHeaders.Authorization ===
+    `Bearer ${useSessionStore.getState().token}`;
+  if (status === 401 && isCurrentToken) await endSession();
+  throw new RefusalError(
+    status,
+    refusal ?? {
+      code: "unexpected_response",
+      message: UNEXPECTED_ERROR_MESSAGE,
+    },
+  );
+}
+
+/** Calls `endpoint` once. Rejects with a `RefusalError` or a `ConnectionError`. */
+export async function callEndpoint<E extends Endpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+  {
+    timeoutMs = REQUEST_TIMEOUT_MS,
+    idempotencyKey,
+    signal,
+  }: RequestOptions = {},
+): Promise<EndpointResponse<E>> {
+  const { body, file } = input as RequestParts;
+  const payload =
+    endpoint.upload && file
+      ? {
+          data: createUploadBody(file, endpoint.upload.maxBytes),
+          contentType: "multipart/form-data",
+          timeout: FILE_TRANSFER_TIMEOUT_MS,
+        }
+      : {
+          data: body,
+          // `false` removes the form content type that axios gives to a POST without a body.
+          contentType: body !== undefined && "application/json",
+          timeout: timeoutMs,
+        };
+  return sendRequest(buildEndpointUrl(endpoint, input), {
+    method: endpoint.method,
+    headers: {
+      "Content-Type": payload.contentType,
+      "Idempotency-Key": idempotencyKey,
+    },
+    data: payload.data,
+    timeout: payload.timeout,
+    signal,
+  });
+}

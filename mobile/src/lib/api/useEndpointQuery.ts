@@ -1,0 +1,65 @@
+import type { Endpoint, EndpointResponse } from "@hotcue/core/api/endpoint";
+import { MINUTE_MS } from "@hotcue/core/time/units";
+import { useIsFocused } from "@react-navigation/native";
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import {
+  callEndpoint,
+  type RequestInput,
+  type RequestParts,
+} from "@/src/lib/api/client";
+import { API_QUERY_SCOPE } from "@/src/lib/api/queryClient";
+
+const UNPERSISTED_RETENTION_MS = 5 * MINUTE_MS;
+
+type CacheOptions = {
+  queryKey: QueryKey;
+  meta: { isPersisted: boolean };
+  gcTime: number;
+};
+
+/** Member data is kept for offline use. Staff data, admin data and search results stay in memory. */
+export function getCacheOptions<E extends Endpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+): CacheOptions {
+  const isPersisted =
+    endpoint.role === "member" && !(input as RequestParts).query?.search;
+  return {
+    queryKey: [API_QUERY_SCOPE, endpoint.path, input],
+    meta: { isPersisted },
+    gcTime: isPersisted ? Infinity : UNPERSISTED_RETENTION_MS,
+  };
+}
+
+type EndpointQueryOptions<E extends Endpoint, Data> = Pick<
+  UseQueryOptions<Data>,
+  "enabled" | "refetchInterval" | "placeholderData" | "staleTime"
+> & {
+  /** Maps the response before it is cached, for example to move secrets to the secret store. */
+  transform?: (response: EndpointResponse<E>) => Promise<Data>;
+};
+
+/** Reads `endpoint` while the screen is focused, and again each time it regains focus. */
+export function useEndpointQuery<
+  E extends Endpoint,
+  Data = EndpointResponse<E>,
+>(
+  endpoint: E,
+  input: RequestInput<E>,
+  { transform, ...queryOptions }: EndpointQueryOptions<E, Data> = {},
+): UseQueryResult<Data> {
+  return useQuery<Data>({
+    ...getCacheOptions(endpoint, input),
+    ...queryOptions,
+    subscribed: useIsFocused(),
+    queryFn: async ({ signal }) => {
+      const response = await callEndpoint(endpoint, input, { signal });
+      return transform ? transform(response) : (response as Data);
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import type { RotatingCode } from "@hotcue/core/rules/qrCode";
+import { useQuery } from "@tanstack/react-query";
+import { queryClient } from "@/src/lib/api/queryClient";
+import { readSecret, writeSecret } from "@/src/lib/secretStore";
+import { useSessionStore } from "@/src/stores/session";
+
+export type CodeSubject = Pick<RotatingCode, "kind" | "id">;
+
+function getSecretKey({ kind, id }: CodeSubject): string {
+  return `hotcue.codeSecret.${kind}.${id}`;
+}
+
+/** Stores the secret of a card or ticket. A code on screen switches to it at once. */
+export async function saveCodeSecret(
+  subject: CodeSubject,
+  secret: string,
+): Promise<void> {
+  const key = getSecretKey(subject);
+  const isSignedOut = useSessionStore.getState().token === null;
+  if (isSignedOut || queryClient.getQueryData([key]) === secret) return;
+  await writeSecret(key, secret);
+  // A read that started before the write would restore the previous value.
+  await queryClient.cancelQueries({ queryKey: [key] });
+  queryClient.setQueryData([key], secret);
+}
+
+/** Returns undefined while the store is being read, and null when it has no secret for `subject`. */
+export function useCodeSecret(subject: CodeSubject): string | null | undefined {
+  const key = getSecretKey(subject);
+  return useQuery({
+    queryKey: [key],
+    queryFn: () => readSecret(key),
+    staleTime: Infinity,
+  }).data;
+}
+
+/** Refetches member data whether or not it is on screen, which stores the secrets that the server has replaced. */
+export function refreshCodeSecrets(): Promise<void> {
+  return queryClient.refetchQueries(
+    // A query that was restored from storage and not used since has no `queryFn`.
+    {
+      predicate: ({ meta, options }) =>
+        meta?.isPersisted === true && options.queryFn !== undefined,
+    },
+    { cancelRefetch: false },
+  );
+}
