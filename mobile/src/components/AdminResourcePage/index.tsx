@@ -1,0 +1,134 @@
+import type { AdminResourceEndpoints } from "@hotcue/core/api/adminResource";
+import { useState, type ReactElement, type ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+import ResourceFormModal, {
+  type ResourceFormProps,
+} from "@/src/components/AdminResourcePage/ResourceFormModal";
+import Button from "@/src/components/Button";
+import ConfirmDialog from "@/src/components/ConfirmDialog";
+import DataTable from "@/src/components/DataTable";
+import type { Column } from "@/src/components/DataTable/types";
+import IconButton from "@/src/components/IconButton";
+import QueryState from "@/src/components/QueryState";
+import Screen from "@/src/components/Screen";
+import { usePagedQuery } from "@/src/lib/api/paging";
+import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
+
+type Props<Item, Values extends FieldValues, Output> = ResourceFormProps<
+  Item,
+  Values,
+  Output
+> & {
+  title: string;
+  columns: readonly Column<NoInfer<Item>>[];
+  getItemName: (item: NoInfer<Item>) => string;
+  /** Says what removing an item does. */
+  removalMessage: string;
+  empty: ReactElement;
+  /** Extra query parameters of the list request. */
+  filters?: Record<string, string | undefined>;
+  /** Extra buttons beside "Add". */
+  actions?: ReactNode;
+  /** Extra buttons before a row's edit and remove buttons. */
+  renderActions?: (item: NoInfer<Item>) => ReactNode;
+  /** Shown above the table. */
+  children?: ReactNode;
+};
+
+/** A whole admin screen: a paged table with add, edit and remove. */
+export default function AdminResourcePage<
+  Item extends { id: string },
+  Values extends FieldValues,
+  Output,
+>({
+  title,
+  columns,
+  getItemName,
+  removalMessage,
+  empty,
+  filters = {},
+  actions,
+  renderActions,
+  children,
+  ...formProps
+}: Props<Item, Values, Output>): ReactElement {
+  const { endpoints, noun } = formProps;
+  const { query, pager } = usePagedQuery<AdminResourceEndpoints["list"]>(
+    endpoints.list,
+    { query: filters },
+  );
+  const removeMutation = useEndpointMutation(endpoints.remove, {
+    successMessage: `The ${noun} was removed`,
+  });
+  const [editor, setEditor] = useState<{ item: Item | null }>();
+  const [itemToRemove, setItemToRemove] = useState<Item>();
+
+  function renderRowActions(item: Item): ReactElement {
+    return (
+      <>
+        {renderActions?.(item)}
+        <IconButton
+          icon="edit"
+          label={`Edit ${getItemName(item)}`}
+          onPress={() => setEditor({ item })}
+        />
+        <IconButton
+          icon="trash-2"
+          label={`Remove ${getItemName(item)}`}
+          color="danger"
+          onPress={() => setItemToRemove(item)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      width="wide"
+      actions={
+        <>
+          {actions}
+          <Button
+            label={`Add ${noun}`}
+            icon="plus"
+            onPress={() => setEditor({ item: null })}
+          />
+        </>
+      }
+    >
+      {children}
+      <QueryState query={query}>
+        {({ items }) => (
+          <DataTable
+            label={title}
+            items={items as Item[]}
+            columns={columns}
+            renderActions={renderRowActions}
+            pager={pager}
+            empty={empty}
+          />
+        )}
+      </QueryState>
+      {editor && (
+        <ResourceFormModal
+          {...formProps}
+          item={editor.item}
+          onClose={() => setEditor(undefined)}
+        />
+      )}
+      {itemToRemove && (
+        <ConfirmDialog
+          title={`Remove ${getItemName(itemToRemove)}?`}
+          message={removalMessage}
+          confirmLabel="Remove"
+          isDestructive
+          onConfirm={() =>
+            removeMutation.mutateAsync({ params: { id: itemToRemove.id } })
+          }
+          onClose={() => setItemToRemove(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
+import AppText from "@/src/components/AppText";
+import Row from "@/src/components/Row";
+import { colors } from "@/src/constants/colors";
+import {
+  MIN_TARGET_SIZE,
+  PRESSED_OPACITY,
+  radii,
+  spacing,
+} from "@/src/constants/layout";
+import type { Option } from "@/src/lib/options";
+import { useLayout } from "@/src/lib/useLayout";
+
+type Props<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<NoInfer<Value>>[];
+  value: Value;
+  onChange: (value: NoInfer<Value>) => void;
+};
+
+/** A single choice. Scrolls sideways on a phone and wraps on a wider screen. */
+export default function ChipGroup<
+  Value extends string | number | null | undefined,
+>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  const { isCompact } = useLayout();
+  const chips = (
+    <Row role="radiogroup" aria-label={label} isWrapping={!isCompact}>
+      {options.map((option) => (
+        <Pressable
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={({ pressed }) => [
+            styles.chip,
+            option.value === value && styles.selected,
+            pressed && styles.pressed,
+          ]}
+        >
+          <AppText
+            variant="label"
+            color={option.value === value ? "text" : "textSecondary"}
+          >
+            {option.label}
+          </AppText>
+        </Pressable>
+      ))}
+    </Row>
+  );
+  if (!isCompact) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  scrollerContent: { paddingHorizontal: spacing.md },
+  chip: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    justifyContent: "center",
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.lg,
+  },
+  selected: {
+    backgroundColor: colors.brandSoft,
+    borderColor: colors.brandBright,
+    borderWidth: 2,
+    paddingHorizontal: spacing.lg - 1,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+});

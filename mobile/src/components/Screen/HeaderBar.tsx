@@ -1,0 +1,86 @@
+import { DrawerActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import AppText from "@/src/components/AppText";
+import Icon from "@/src/components/Icon";
+import IconButton from "@/src/components/IconButton";
+import Logo from "@/src/components/Logo";
+import { colors } from "@/src/constants/colors";
+import {
+  MIN_TARGET_SIZE,
+  PRESSED_OPACITY,
+  radii,
+  spacing,
+} from "@/src/constants/layout";
+import { useAppNavigation, useScreenPlacement } from "@/src/lib/navigation";
+import { useProfile } from "@/src/lib/profile";
+
+export default function HeaderBar(): ReactElement {
+  const navigation = useNavigation();
+  const { openScreen, goBack } = useAppNavigation();
+  const placement = useScreenPlacement();
+  const { displayName } = useProfile().user;
+
+  return (
+    <View role="banner" style={styles.bar}>
+      {placement === "tab" || placement === "manage" ? (
+        <IconButton
+          icon="menu"
+          label="Open menu"
+          color="purple"
+          size={24}
+          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        />
+      ) : (
+        <IconButton
+          icon="arrow-left"
+          label="Go back"
+          color="purple"
+          size={24}
+          onPress={goBack}
+        />
+      )}
+      <Logo />
+      <Pressable
+        role="button"
+        aria-label={`Account ${displayName}`.trim()}
+        onPress={() => openScreen("Settings")}
+        style={({ pressed }) => [styles.user, pressed && styles.pressed]}
+      >
+        <AppText
+          variant="label"
+          color="purple"
+          numberOfLines={1}
+          style={styles.userName}
+        >
+          {displayName}
+        </AppText>
+        <Icon name="user" size={24} color="purple" />
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: "center",
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    flexDirection: "row",
+    padding: 3,
+  },
+  user: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexShrink: 1,
+    gap: spacing.sm,
+    marginLeft: "auto",
+    minHeight: MIN_TARGET_SIZE,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  userName: { flexShrink: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+});

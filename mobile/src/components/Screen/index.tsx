@@ -1,0 +1,107 @@
+import { useFocusEffect } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import PageBackground from "@/src/components/PageBackground";
+import HeaderBar from "@/src/components/Screen/HeaderBar";
+import OfflineBanner from "@/src/components/Screen/OfflineBanner";
+import TitleRow from "@/src/components/Screen/TitleRow";
+import { contentWidths, spacing } from "@/src/constants/layout";
+import { useScreenPlacement } from "@/src/lib/navigation";
+import { refreshProfile } from "@/src/lib/profile";
+import { useLayout } from "@/src/lib/useLayout";
+import { usePullToRefresh } from "@/src/lib/usePullToRefresh";
+
+type Props = {
+  title?: string;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  /** Stays at the bottom while the body scrolls. */
+  footer?: ReactNode;
+  width?: keyof typeof contentWidths;
+  /** Pass false when the body scrolls by itself, as `PagedList` does. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+export default function Screen({
+  title,
+  actions,
+  footer,
+  width = "narrow",
+  isScrollable = true,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { hasPermanentDrawer, sidePadding } = useLayout();
+  const hasTabBar = useScreenPlacement() === "tab" && !hasPermanentDrawer;
+  const refreshProps = usePullToRefresh();
+  useFocusEffect(refreshProfile);
+
+  const columnStyle = [
+    styles.column,
+    { maxWidth: contentWidths[width], paddingHorizontal: sidePadding },
+  ];
+  const body = (
+    <View
+      role="main"
+      style={[columnStyle, isScrollable ? styles.section : styles.fill]}
+    >
+      <TitleRow title={title} actions={actions} />
+      {children}
+    </View>
+  );
+
+  return (
+    <PageBackground>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.fill,
+          {
+            marginBottom: hasTabBar ? 0 : insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingTop: insets.top + spacing.md,
+          },
+        ]}
+      >
+        <View style={[columnStyle, styles.section]}>
+          {!hasPermanentDrawer && <HeaderBar />}
+          <OfflineBanner />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={<RefreshControl {...refreshProps} />}
+          >
+            {body}
+          </ScrollView>
+        ) : (
+          body
+        )}
+        {footer ? (
+          <View style={[columnStyle, styles.footer]}>{footer}</View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </PageBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { alignSelf: "center", gap: spacing.md, width: "100%" },
+  section: { paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+    paddingTop: spacing.sm,
+  },
+});

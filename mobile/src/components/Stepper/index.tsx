@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import AppText from "@/src/components/AppText";
+import IconButton from "@/src/components/IconButton";
+import Row from "@/src/components/Row";
+
+type Props = {
+  /** Completes the button labels: "quantity" gives "Decrease quantity" and "Increase quantity". */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+  formatValue?: (value: number) => string;
+};
+
+export default function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+  formatValue = String,
+}: Props): ReactElement {
+  return (
+    <Row>
+      <IconButton
+        icon="minus"
+        label={`Decrease ${label}`}
+        color="textInverse"
+        fill="action"
+        isDisabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <AppText
+        variant="rowTitle"
+        align="center"
+        aria-live="polite"
+        style={styles.value}
+      >
+        {formatValue(value)}
+      </AppText>
+      <IconButton
+        icon="plus"
+        label={`Increase ${label}`}
+        color="textInverse"
+        fill="action"
+        isDisabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { fontVariant: ["tabular-nums"], minWidth: 32 },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { Platform, Pressable, StyleSheet } from "react-native";
+import FlashMessage, {
+  hideMessage,
+  type MessageComponentProps,
+} from "react-native-flash-message";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AppText from "@/src/components/AppText";
+import Icon from "@/src/components/Icon";
+import Row from "@/src/components/Row";
+import { colors, shadows } from "@/src/constants/colors";
+import { radii, spacing } from "@/src/constants/layout";
+import { useLayout } from "@/src/lib/useLayout";
+
+/** Keeps the header bar usable while a toast shows. */
+const HEADER_CLEARANCE = 60;
+
+function Toast({ message }: MessageComponentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { hasPermanentDrawer } = useLayout();
+  const isSuccess = message.type === "success";
+  return (
+    <Pressable
+      onPress={hideMessage}
+      style={[
+        styles.container,
+        {
+          marginTop:
+            insets.top +
+            spacing.md +
+            (hasPermanentDrawer ? 0 : HEADER_CLEARANCE),
+        },
+      ]}
+    >
+      <Row
+        role="alert"
+        style={[
+          styles.toast,
+          { backgroundColor: isSuccess ? colors.success : colors.danger },
+        ]}
+      >
+        <Icon
+          name={isSuccess ? "check-circle" : "alert-circle"}
+          size={20}
+          color="textInverse"
+        />
+        <AppText
+          variant="bodyStrong"
+          color="textInverse"
+          style={styles.message}
+        >
+          {message.message}
+        </AppText>
+      </Row>
+    </Pressable>
+  );
+}
+
+/** Displays the messages of `showToast`. */
+export default function ToastHost(): ReactElement {
+  // The library animates on the native driver only, which browsers lack.
+  return (
+    <FlashMessage
+      position="top"
+      animated={Platform.OS !== "web"}
+      MessageComponent={Toast}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignSelf: "center",
+    maxWidth: 480,
+    paddingHorizontal: spacing.md,
+    width: "100%",
+  },
+  toast: {
+    borderRadius: radii.md,
+    boxShadow: shadows.raised,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  message: { flex: 1 },
+});
