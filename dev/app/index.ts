@@ -1,0 +1,4 @@
+import { startApp } from "@/src/startApp";
+import { apiUrl } from "./apiUrl.ts";
+
+startApp({ apiUrl });

@@ -1,0 +1,8 @@
+import "@/src/lib/configureZod";
+import { loadQrDecoder } from "@/src/lib/device/browserQrDecoder";
+import { startApp } from "@/src/startApp";
+
+startApp({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,
+  loadQrDecoder,
+});

@@ -1,0 +1,46 @@
+import { INACTIVE_MEMBERSHIP_MESSAGES } from "@hotcue/core/rules/membership";
+import type { ReactElement } from "react";
+import OpenDoorsCard from "@/src/app/(member)/home/OpenDoorsCard";
+import Button from "@/src/components/Button";
+import Card from "@/src/components/Card";
+import DisplayNameForm from "@/src/components/DisplayNameForm";
+import EmptyState from "@/src/components/EmptyState";
+import MembershipCard from "@/src/components/MembershipCard";
+import Row from "@/src/components/Row";
+import Screen from "@/src/components/Screen";
+import { useAppNavigation } from "@/src/lib/navigation";
+import { useProfile } from "@/src/lib/profile";
+import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
+
+export default function HomePage(): ReactElement {
+  const { openScreen } = useAppNavigation();
+  const { user } = useProfile();
+  const status = useMembershipStatus();
+  return (
+    <Screen>
+      <MembershipCard>
+        <Row isWrapping>
+          <Button
+            label="Show card"
+            icon="credit-card"
+            variant="light"
+            onPress={() => openScreen("Card")}
+          />
+        </Row>
+      </MembershipCard>
+      {status === "pending" && (
+        <EmptyState
+          icon="user-plus"
+          title={INACTIVE_MEMBERSHIP_MESSAGES.pending}
+          message="Until then you can see the schedule and buy event tickets."
+        />
+      )}
+      {user.displayName === "" && (
+        <Card title="What should we call you?" tone="info">
+          <DisplayNameForm />
+        </Card>
+      )}
+      {status === "active" && <OpenDoorsCard />}
+    </Screen>
+  );
+}

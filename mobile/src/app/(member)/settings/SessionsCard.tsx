@@ -1,0 +1,72 @@
+import { authEndpoints } from "@hotcue/core/api/auth";
+import { useState, type ReactElement } from "react";
+import AppText from "@/src/components/AppText";
+import Button from "@/src/components/Button";
+import ButtonRow from "@/src/components/ButtonRow";
+import Card from "@/src/components/Card";
+import ConfirmDialog from "@/src/components/ConfirmDialog";
+import { callEndpoint } from "@/src/lib/api/client";
+import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
+import { refreshCodeSecrets } from "@/src/lib/codes/codeSecrets";
+import { endSession } from "@/src/lib/session";
+
+async function signOut(): Promise<void> {
+  // The device must forget the session even when the server cannot be told.
+  await callEndpoint(authEndpoints.signOut, {}).catch(() => undefined);
+  await endSession();
+}
+
+export default function SessionsCard(): ReactElement {
+  const [openDialog, setOpenDialog] = useState<"thisDevice" | "otherDevices">();
+  const signOutOthersMutation = useEndpointMutation(
+    authEndpoints.signOutOtherDevices,
+    {
+      successMessage: "Your other devices are signed out",
+      onSuccess: refreshCodeSecrets,
+    },
+  );
+
+  return (
+    <Card title="Devices">
+      <AppText variant="secondary">
+        Lost a phone? Signing out your other devices also stops the card and
+        tickets on them.
+      </AppText>
+      <ButtonRow>
+        <Button
+          label="Sign out other devices"
+          icon="smartphone"
+          variant="secondary"
+          isOnlineOnly
+          onPress={() => setOpenDialog("otherDevices")}
+        />
+        <Button
+          label="Sign out"
+          icon="log-out"
+          variant="dangerOutline"
+          onPress={() => setOpenDialog("thisDevice")}
+        />
+      </ButtonRow>
+      {openDialog === "otherDevices" && (
+        <ConfirmDialog
+          title="Sign out other devices?"
+          message="Your card and tickets get new codes, so they stop working everywhere but here."
+          confirmLabel="Sign them out"
+          isDestructive
+          onConfirm={() => signOutOthersMutation.mutateAsync({})}
+          onClose={() => setOpenDialog(undefined)}
+        />
+      )}
+      {openDialog === "thisDevice" && (
+        <ConfirmDialog
+          title="Sign out?"
+          message="Your card and tickets leave this device until you sign in again."
+          confirmLabel="Sign out"
+          isDestructive
+          onConfirm={signOut}
+          onClose={() => setOpenDialog(undefined)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { openURL } from "expo-linking";
+import type { ReactElement } from "react";
+import SessionsCard from "@/src/app/(member)/settings/SessionsCard";
+import Card from "@/src/components/Card";
+import DisplayNameForm from "@/src/components/DisplayNameForm";
+import DividedList from "@/src/components/DividedList";
+import IconRow from "@/src/components/IconRow";
+import ListRow from "@/src/components/ListRow";
+import Screen from "@/src/components/Screen";
+import { resolveApiUrl } from "@/src/lib/api/client";
+import { useProfile } from "@/src/lib/profile";
+
+export default function SettingsPage(): ReactElement {
+  const { user, venue } = useProfile();
+  return (
+    <Screen title="Settings">
+      <Card title="Profile">
+        <IconRow icon="mail" text={user.email} />
+        <DisplayNameForm key={user.displayName} />
+      </Card>
+      <SessionsCard />
+      <Card>
+        <DividedList>
+          <ListRow title={venue.name} subtitle={venue.address} />
+          <ListRow
+            title="Privacy policy"
+            subtitle="What we store and why"
+            onPress={() => void openURL(resolveApiUrl("/privacy"))}
+          />
+        </DividedList>
+      </Card>
+    </Screen>
+  );
+}

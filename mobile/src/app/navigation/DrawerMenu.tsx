@@ -1,0 +1,119 @@
+import type { DrawerContentComponentProps } from "@react-navigation/drawer";
+import { findFocusedRoute, StackActions } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import DrawerItem from "@/src/app/navigation/DrawerItem";
+import {
+  useAllowedScreens,
+  type NamedScreen,
+} from "@/src/app/navigation/useAllowedScreens";
+import AppText from "@/src/components/AppText";
+import Logo from "@/src/components/Logo";
+import { colors } from "@/src/constants/colors";
+import { spacing } from "@/src/constants/layout";
+import { TABS_ROUTE_NAME, type ScreenPlacement } from "@/src/lib/navigation";
+
+/** A screen without a menu item activates the item whose path is a prefix of its own. */
+function findActiveScreen(
+  allowedScreens: NamedScreen[],
+  focusedName: string | undefined,
+): NamedScreen | undefined {
+  const focusedScreen =
+    allowedScreens.find(({ name }) => name === focusedName) ??
+    allowedScreens[0];
+  if (focusedScreen?.placement !== "hidden") return focusedScreen;
+  return allowedScreens.findLast(
+    ({ path, placement }) =>
+      placement !== "hidden" && focusedScreen.path.startsWith(`${path}/`),
+  );
+}
+
+export default function DrawerMenu({
+  state,
+  navigation,
+}: DrawerContentComponentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const allowedScreens = useAllowedScreens();
+  const activeScreen = findActiveScreen(
+    allowedScreens,
+    findFocusedRoute(state)?.name,
+  );
+
+  function openMenuScreen({ name, placement }: NamedScreen): void {
+    if (placement === "tab") {
+      navigation.dispatch(
+        StackActions.popTo(TABS_ROUTE_NAME, { screen: name }),
+      );
+    } else {
+      navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME));
+      navigation.dispatch(StackActions.push(name));
+    }
+    navigation.closeDrawer();
+  }
+
+  function renderItems(placement: ScreenPlacement): ReactElement[] {
+    return allowedScreens
+      .filter((screen) => screen.placement === placement)
+      .map((screen) => (
+        <DrawerItem
+          key={screen.name}
+          title={screen.title}
+          icon={screen.icon}
+          isActive={screen === activeScreen}
+          onPress={() => openMenuScreen(screen)}
+        />
+      ));
+  }
+
+  const manageItems = renderItems("manage");
+  return (
+    <View
+      role="navigation"
+      aria-label="Menu"
+      style={[
+        styles.menu,
+        { paddingBottom: insets.bottom, paddingTop: insets.top },
+      ]}
+    >
+      <View style={styles.logo}>
+        <Logo size={28} />
+      </View>
+      <ScrollView contentContainerStyle={styles.items}>
+        {renderItems("tab")}
+        {renderItems("member")}
+        {manageItems.length > 0 && (
+          <View role="group" aria-label="Manage">
+            <AppText
+              variant="overline"
+              color="textSecondary"
+              style={styles.sectionTitle}
+            >
+              Manage
+            </AppText>
+            {manageItems}
+          </View>
+        )}
+      </ScrollView>
+      <View style={styles.account}>{renderItems("account")}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flex: 1 },
+  logo: { padding: spacing.xl, paddingBottom: spacing.lg },
+  items: { paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
+  sectionTitle: {
+    fontSize: 12,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.lg,
+  },
+  account: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});
