@@ -21,7 +21,6 @@ export const test = baseTest.extend<{
   server: TestServer;
 }>({
   databaseUrl: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads fixture dependencies from this pattern.
     async ({}, provideFixture) => {
       const database = await createTestDatabase();
       await provideFixture(database.url);

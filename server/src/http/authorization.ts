@@ -7,6 +7,7 @@ import type { SessionUser } from "../modules/auth/sessionRepository.ts";
 import { authenticateToken } from "../modules/auth/sessionService.ts";
 import { RefusalError } from "./refusal.ts";
 
+/* eslint-disable @typescript-eslint/consistent-type-definitions -- Module augmentation needs interfaces. */
 declare module "fastify" {
   interface FastifyContextConfig {
     role?: RequiredRole;
@@ -15,6 +16,7 @@ declare module "fastify" {
     user: SessionUser | null;
   }
 }
+/* eslint-enable @typescript-eslint/consistent-type-definitions */
 
 async function authorizeRequest(
   context: AppContext,
