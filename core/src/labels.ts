@@ -3,6 +3,7 @@ import type {
   GuestPassState,
   OrderState,
   PerformerRole,
+  RefundState,
   ScanKind,
   ScanMethod,
   ScanResult,
@@ -37,6 +38,12 @@ export const ORDER_STATE_LABELS: Record<OrderState, string> = {
   paid: "Paid",
   failed: "Failed",
   refunded: "Refunded",
+};
+
+export const REFUND_STATE_LABELS: Record<RefundState, string> = {
+  pending: "Refund on its way",
+  succeeded: "Refunded",
+  failed: "Refund failed",
 };
 
 export const TICKET_STATE_LABELS: Record<TicketState, string> = {

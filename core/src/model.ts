@@ -20,6 +20,10 @@ export type GuestPassState = (typeof GUEST_PASS_STATES)[number];
 export const ORDER_STATES = ["pending", "paid", "failed", "refunded"] as const;
 export type OrderState = (typeof ORDER_STATES)[number];
 
+/** The state of the processor call for a refunded order. */
+export const REFUND_STATES = ["pending", "succeeded", "failed"] as const;
+export type RefundState = (typeof REFUND_STATES)[number];
+
 export const TICKET_STATES = ["valid", "used", "refunded"] as const;
 export type TicketState = (typeof TICKET_STATES)[number];
 

@@ -1,17 +1,22 @@
-function createCurrencyFormat(currency: string): Intl.NumberFormat {
-  return new Intl.NumberFormat("en-US", { style: "currency", currency });
+const currencyFormats: Record<string, Intl.NumberFormat> = {};
+
+function getCurrencyFormat(currency: string): Intl.NumberFormat {
+  return (currencyFormats[currency] ??= new Intl.NumberFormat("en-US", {
+    style: "currency",
+    currency,
+  }));
 }
 
 /** Returns the number of minor-unit digits of `currency`: 2 for USD, 0 for JPY. */
 export function getFractionDigitCount(currency: string): number {
   return (
-    createCurrencyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2
+    getCurrencyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2
   );
 }
 
 /** Formats `amountCents`, in minor units of `currency`, as "$15.00". */
 export function formatMoney(amountCents: number, currency: string): string {
-  return createCurrencyFormat(currency).format(
+  return getCurrencyFormat(currency).format(
     amountCents / 10 ** getFractionDigitCount(currency),
   );
 }

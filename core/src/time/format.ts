@@ -107,3 +107,11 @@ export function formatDuration(durationMinutes: number): string {
     ? `${hourCount} h`
     : `${hourCount} h ${minuteCount} min`;
 }
+
+/** Returns "2027-01-09 22:00", which spreadsheets read as a date and time. */
+export function formatSpreadsheetDateTime(
+  instant: Instant,
+  timeZone: string,
+): string {
+  return `${getCalendarDate(instant, timeZone)} ${getWallClockTime(instant, timeZone)}`;
+}

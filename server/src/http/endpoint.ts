@@ -27,7 +27,10 @@ type HandlerResult<E extends Endpoint> = E extends { responseType: string }
   : EndpointResponse<E>;
 
 const idempotencyHeadersSchema = z.looseObject({
-  "idempotency-key": z.guid("Idempotency-Key must be a UUID").optional(),
+  "idempotency-key": z
+    .guid("Idempotency-Key must be a UUID")
+    .toLowerCase()
+    .optional(),
 });
 
 function buildSuccessResponse({

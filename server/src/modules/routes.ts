@@ -5,6 +5,10 @@ import { registerDoorRoutes } from "./doors/routes.ts";
 import { registerHealthRoutes } from "./health/routes.ts";
 import { registerProfileRoutes } from "./profile/routes.ts";
 import { registerTierRoutes } from "./tiers/routes.ts";
+import { registerImageRoutes } from "./images/routes.ts";
+import { registerEventRoutes } from "./events/routes.ts";
+import { registerOrderRoutes } from "./orders/routes.ts";
+import { registerTicketRoutes } from "./tickets/routes.ts";
 
 export function registerModuleRoutes(
   app: FastifyInstance,
@@ -15,4 +19,8 @@ export function registerModuleRoutes(
   registerProfileRoutes(app, context);
   registerTierRoutes(app, context);
   registerDoorRoutes(app, context);
+  registerImageRoutes(app, context);
+  registerEventRoutes(app, context);
+  registerOrderRoutes(app, context);
+  registerTicketRoutes(app, context);
 }

@@ -7,6 +7,7 @@ CREATE TYPE "public"."scan_method" AS ENUM('scan', 'manual', 'override');--> sta
 CREATE TYPE "public"."scan_result" AS ENUM('ok', 'already_used', 'invalid', 'expired', 'not_allowed');--> statement-breakpoint
 CREATE TYPE "public"."performer_role" AS ENUM('dj', 'instructor');--> statement-breakpoint
 CREATE TYPE "public"."order_state" AS ENUM('pending', 'paid', 'failed', 'refunded');--> statement-breakpoint
+CREATE TYPE "public"."refund_state" AS ENUM('pending', 'succeeded', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."ticket_state" AS ENUM('valid', 'used', 'refunded');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'staff', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."user_status" AS ENUM('pending', 'active', 'suspended', 'expired');--> statement-breakpoint
@@ -96,7 +97,6 @@ CREATE TABLE "guest_passes" (
 --> statement-breakpoint
 CREATE TABLE "images" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"content_type" text NOT NULL,
 	"data" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -150,7 +150,15 @@ CREATE TABLE "orders" (
 	"currency" text NOT NULL,
 	"payment_intent_id" text,
 	"state" "order_state" NOT NULL,
+	"checkout_url" text,
 	"hold_expires_at" timestamp (3) with time zone,
+	"failure_message" text,
+	"is_replaced" boolean DEFAULT false NOT NULL,
+	"is_complimentary" boolean DEFAULT false NOT NULL,
+	"next_poll_at" timestamp (3) with time zone,
+	"refund_id" uuid,
+	"refund_state" "refund_state",
+	"refund_failure_message" text,
 	"idempotency_key" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"paid_at" timestamp (3) with time zone,
@@ -237,7 +245,10 @@ CREATE INDEX "schedule_slots_date_start_id_index" ON "schedule_slots" USING btre
 CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "orders_event_id_created_at_id_index" ON "orders" USING btree ("event_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "orders_user_id_created_at_index" ON "orders" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "orders_user_id_created_at_id_index" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_created_at_id_index" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_next_poll_at_index" ON "orders" USING btree ("next_poll_at") WHERE next_poll_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_failed_refund_index" ON "orders" USING btree ("created_at","id") WHERE refund_failure_message is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_event_id_user_id_index" ON "orders" USING btree ("event_id","user_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_user_id_idempotency_key_index" ON "orders" USING btree ("user_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "tickets_order_id_index" ON "tickets" USING btree ("order_id");--> statement-breakpoint

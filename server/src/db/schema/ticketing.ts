@@ -1,6 +1,7 @@
-import { ORDER_STATES, TICKET_STATES } from "@hotcue/core/model";
+import { ORDER_STATES, REFUND_STATES, TICKET_STATES } from "@hotcue/core/model";
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   check,
   index,
   integer,
@@ -30,6 +31,7 @@ export const events = pgTable(
     held: integer().notNull().default(0),
     imageId: uuid().references(() => images.id),
     cancelledAt: column.instant(),
+    /** An archived event has always ended or been cancelled. */
     archivedAt: column.instant(),
   },
   (table) => [
@@ -43,6 +45,7 @@ export const events = pgTable(
 );
 
 export const orderState = pgEnum("order_state", ORDER_STATES);
+export const refundState = pgEnum("refund_state", REFUND_STATES);
 
 export const orders = pgTable(
   "orders",
@@ -60,14 +63,32 @@ export const orders = pgTable(
     /** Null for an order that costs nothing. */
     paymentIntentId: text().unique("orders_payment_intent_id_unique"),
     state: orderState().notNull(),
+    checkoutUrl: text(),
     holdExpiresAt: column.instant(),
+    /** Why the order failed or was refunded, for the buyer. */
+    failureMessage: text(),
+    isReplaced: boolean().notNull().default(false),
+    isComplimentary: boolean().notNull().default(false),
+    /** When the processor is next asked about this unpaid order; null once polling has ended. */
+    nextPollAt: column.instant(),
+    refundId: uuid(),
+    refundState: refundState(),
+    /** Set when the processor refused the refund, and while it does not answer. */
+    refundFailureMessage: text(),
     idempotencyKey: uuid(),
     createdAt: column.instant().notNull(),
     paidAt: column.instant(),
   },
   (table) => [
     index().on(table.eventId, table.createdAt, table.id),
-    index().on(table.userId, table.createdAt),
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
+    index()
+      .on(table.nextPollAt)
+      .where(sql`next_poll_at is not null`),
+    index("orders_failed_refund_index")
+      .on(table.createdAt, table.id)
+      .where(sql`refund_failure_message is not null`),
     uniqueIndex()
       .on(table.eventId, table.userId)
       .where(sql`state = 'pending'`),

@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from "../../db/database.ts";
 import { generateSecret } from "../../secrets.ts";
-import { replaceTicketSecrets } from "../tickets/secretRepository.ts";
+import { replaceTicketSecrets } from "../tickets/repository.ts";
 import { lockUser, updateUserRow, type UserRow } from "../users/repository.ts";
 import {
   deleteSession,
