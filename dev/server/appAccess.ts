@@ -22,9 +22,7 @@ export function registerAppRedirects(
 ): void {
   for (const url of ["/", "/app", "/app/*"]) {
     app.get(url, (request, reply) =>
-      reply.redirect(
-        `http://${request.hostname}:${appPort}${request.url.replace(/^\/app/, "")}`,
-      ),
+      reply.redirect(`http://${request.hostname}:${appPort}${request.url}`),
     );
   }
 }

@@ -1,4 +1,5 @@
 import { ConfigError } from "@hotcue/server/config";
+import { serializeError } from "@hotcue/server/logger";
 import { Client, DatabaseError, escapeIdentifier } from "pg";
 
 const SQL_STATES = {
@@ -27,6 +28,11 @@ async function runQuery(databaseUrl: string, text: string): Promise<void> {
 
 function getSqlState(error: unknown): string | undefined {
   return error instanceof DatabaseError ? error.code : undefined;
+}
+
+function getFailureReason(error: unknown): string {
+  const { code, message } = serializeError(error);
+  return typeof code === "string" ? code : message;
 }
 
 /** Returns the cause of `error` and the command that fixes it, or null for an unexpected error. */
@@ -61,7 +67,7 @@ ${newRoleCommands}`;
       // The driver reports a missing password itself, without an error code.
       return String(error).includes("client password must be")
         ? `PostgreSQL at ${server} requires a password, and DATABASE_URL has none. ${passwordAdvice}`
-        : `No PostgreSQL server answers at ${server}. Start it:
+        : `No PostgreSQL server answers at ${server} (${getFailureReason(error)}). Start it:
   sudo service postgresql start    # Linux
   brew services start postgresql   # macOS
 or name another server:

@@ -4,19 +4,27 @@ import type { Mailer } from "./mailer.ts";
 
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
+/** Unless TLS is required, the password is sent in clear text when the server offers no STARTTLS. */
+export function isTlsRequired(smtpUrl: string): boolean {
+  return !LOOPBACK_HOSTNAMES.includes(new URL(smtpUrl).hostname);
+}
+
 export function createSmtpMailer({
   smtpUrl,
   from,
+  requireTls = isTlsRequired(smtpUrl),
   timeoutMs = GATEWAY_TIMEOUT_MS,
 }: {
   smtpUrl: string;
   from: string;
+  requireTls?: boolean;
   timeoutMs?: number;
 }): Mailer {
   const transport = createTransport({
     url: smtpUrl,
-    // Without `requireTLS`, the password is sent in clear text when the server offers no STARTTLS.
-    requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(smtpUrl).hostname),
+    requireTLS: requireTls,
+    // A loopback relay, such as a default Postfix, offers STARTTLS with a self-signed certificate.
+    ignoreTLS: !requireTls,
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
