@@ -1,5 +1,5 @@
 import type { DrawerContentComponentProps } from "@react-navigation/drawer";
-import { findFocusedRoute, StackActions } from "@react-navigation/native";
+import { findFocusedRoute } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -41,14 +41,11 @@ export default function DrawerMenu({
   );
 
   function openMenuScreen({ name, placement }: NamedScreen): void {
-    if (placement === "tab") {
-      navigation.dispatch(
-        StackActions.popTo(TABS_ROUTE_NAME, { screen: name }),
-      );
-    } else {
-      navigation.dispatch(StackActions.popTo(TABS_ROUTE_NAME));
-      navigation.dispatch(StackActions.push(name));
-    }
+    const target =
+      placement === "tab"
+        ? { screen: TABS_ROUTE_NAME, params: { screen: name } }
+        : { screen: name };
+    navigation.navigate("Pages", { ...target, pop: true });
     navigation.closeDrawer();
   }
 

@@ -24,7 +24,11 @@ export default function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { ...typography.badge, fontWeight: "600" },
+        tabBarLabelStyle: {
+          ...typography.badge,
+          fontFamily: "System",
+          fontWeight: "600",
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 3 },
       }}
     >

@@ -13,7 +13,7 @@ import { radii, spacing } from "@/src/constants/layout";
 import { useLayout } from "@/src/lib/useLayout";
 
 /** Keeps the header bar usable while a toast shows. */
-const HEADER_CLEARANCE = 60;
+const HEADER_CLEARANCE = 57;
 
 function Toast({ message }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -78,7 +78,6 @@ const styles = StyleSheet.create({
   toast: {
     borderRadius: radii.md,
     boxShadow: shadows.raised,
-    minHeight: 52,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
