@@ -1,5 +1,11 @@
 import { INACTIVE_MEMBERSHIP_MESSAGES } from "@hotcue/core/rules/membership";
 import type { ReactElement } from "react";
+import LineupCard from "@/src/app/(member)/home/LineupCard";
+import NextBookingCard from "@/src/app/(member)/home/NextBookingCard";
+import NotificationPromptCard from "@/src/app/(member)/home/NotificationPromptCard";
+import PendingOrdersCard from "@/src/app/(member)/home/PendingOrdersCard";
+import SetupPromptCard from "@/src/app/(member)/home/SetupPromptCard";
+import TicketsButton from "@/src/app/(member)/home/TicketsButton";
 import OpenDoorsCard from "@/src/app/(member)/home/OpenDoorsCard";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
@@ -26,8 +32,11 @@ export default function HomePage(): ReactElement {
             variant="light"
             onPress={() => openScreen("Card")}
           />
+          <TicketsButton />
         </Row>
       </MembershipCard>
+      <SetupPromptCard />
+      <PendingOrdersCard />
       {status === "pending" && (
         <EmptyState
           icon="user-plus"
@@ -41,6 +50,9 @@ export default function HomePage(): ReactElement {
         </Card>
       )}
       {status === "active" && <OpenDoorsCard />}
+      <NextBookingCard />
+      <LineupCard />
+      <NotificationPromptCard />
     </Screen>
   );
 }

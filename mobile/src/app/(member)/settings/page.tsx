@@ -1,5 +1,7 @@
 import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
+import DeleteAccountCard from "@/src/app/(member)/settings/DeleteAccountCard";
+import NotificationsCard from "@/src/app/(member)/settings/NotificationsCard";
 import SessionsCard from "@/src/app/(member)/settings/SessionsCard";
 import Card from "@/src/components/Card";
 import DisplayNameForm from "@/src/components/DisplayNameForm";
@@ -18,6 +20,7 @@ export default function SettingsPage(): ReactElement {
         <IconRow icon="mail" text={user.email} />
         <DisplayNameForm key={user.displayName} />
       </Card>
+      <NotificationsCard />
       <SessionsCard />
       <Card>
         <DividedList>
@@ -29,6 +32,7 @@ export default function SettingsPage(): ReactElement {
           />
         </DividedList>
       </Card>
+      <DeleteAccountCard />
     </Screen>
   );
 }

@@ -1,0 +1,3 @@
+export default function AdminAgendaPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AdminDashboardPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AdminEventDetailPage(): null {
+  return null;
+}

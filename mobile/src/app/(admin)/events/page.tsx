@@ -1,0 +1,3 @@
+export default function AdminEventsPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AdminLogsPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AdminMemberDetailPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AdminMembersPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AdminSchedulePage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function AdminStatusPage(): null {
+  return null;
+}

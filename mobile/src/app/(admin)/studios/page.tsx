@@ -1,0 +1,3 @@
+export default function AdminStudiosPage(): null {
+  return null;
+}

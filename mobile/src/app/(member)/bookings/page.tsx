@@ -1,0 +1,3 @@
+export default function BookingsPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function EventDetailPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function EventsPage(): null {
+  return null;
+}

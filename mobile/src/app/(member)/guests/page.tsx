@@ -1,0 +1,3 @@
+export default function GuestsPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function LineupCard(): null {
+  return null;
+}

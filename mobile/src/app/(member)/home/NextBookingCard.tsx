@@ -1,0 +1,3 @@
+export default function NextBookingCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NotificationPromptCard(): null {
+  return null;
+}

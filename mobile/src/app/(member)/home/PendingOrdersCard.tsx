@@ -1,0 +1,3 @@
+export default function PendingOrdersCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function SetupPromptCard(): null {
+  return null;
+}

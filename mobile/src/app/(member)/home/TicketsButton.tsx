@@ -1,0 +1,3 @@
+export default function TicketsButton(): null {
+  return null;
+}

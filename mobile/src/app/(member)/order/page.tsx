@@ -1,0 +1,3 @@
+export default function OrderPage(): null {
+  return null;
+}

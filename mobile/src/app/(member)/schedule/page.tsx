@@ -1,0 +1,3 @@
+export default function SchedulePage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function DeleteAccountCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NotificationsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TicketsPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ScannerPage(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { JobDefinition } from "../../jobs/jobDefinition.ts";
+
+export const BOOKING_JOBS: JobDefinition[] = [];

@@ -1,0 +1,7 @@
+import type { FastifyInstance } from "fastify";
+import type { AppContext } from "../../context.ts";
+
+export function registerScheduleRoutes(
+  _app: FastifyInstance,
+  _context: AppContext,
+): void {}
