@@ -1,0 +1,67 @@
+import type { BookingAndPassCounts } from "@hotcue/core/api/users";
+import type { VenueTime } from "@hotcue/core/model";
+import { getToday } from "@hotcue/core/time/venueTime";
+import { and, eq, gt, gte, type SQL } from "drizzle-orm";
+import type { Executor, Transaction } from "../../db/database.ts";
+import { bookings } from "../../db/schema/bookings.ts";
+import { guestPasses } from "../../db/schema/guestPasses.ts";
+
+function buildFutureBookingCondition(
+  userId: string,
+  { now }: VenueTime,
+): SQL | undefined {
+  return and(
+    eq(bookings.userId, userId),
+    eq(bookings.state, "confirmed"),
+    gt(bookings.startsAt, now.toISOString()),
+  );
+}
+
+function buildActivePassCondition(
+  userId: string,
+  venueTime: VenueTime,
+): SQL | undefined {
+  return and(
+    eq(guestPasses.hostId, userId),
+    eq(guestPasses.state, "active"),
+    gte(guestPasses.visitDate, getToday(venueTime)),
+  );
+}
+
+/** Counts what `cancelBookingsAndPasses` would change. */
+export async function countBookingsAndPasses(
+  executor: Executor,
+  userId: string,
+  venueTime: VenueTime,
+): Promise<BookingAndPassCounts> {
+  return {
+    futureBookingCount: await executor.$count(
+      bookings,
+      buildFutureBookingCondition(userId, venueTime),
+    ),
+    activePassCount: await executor.$count(
+      guestPasses,
+      buildActivePassCondition(userId, venueTime),
+    ),
+  };
+}
+
+/** Cancels the bookings that have not started and revokes the active guest passes. The row of `userId` must be locked. */
+export async function cancelBookingsAndPasses(
+  transaction: Transaction,
+  userId: string,
+  venueTime: VenueTime,
+): Promise<BookingAndPassCounts> {
+  const cancellation = await transaction
+    .update(bookings)
+    .set({ state: "cancelled" })
+    .where(buildFutureBookingCondition(userId, venueTime));
+  const revocation = await transaction
+    .update(guestPasses)
+    .set({ state: "revoked" })
+    .where(buildActivePassCondition(userId, venueTime));
+  return {
+    futureBookingCount: cancellation.rowCount ?? 0,
+    activePassCount: revocation.rowCount ?? 0,
+  };
+}
