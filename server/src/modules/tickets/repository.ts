@@ -65,16 +65,14 @@ export async function insertTickets(
   transaction: Transaction,
   order: { id: string; eventId: string; userId: string; quantity: number },
 ): Promise<void> {
-  await transaction
-    .insert(tickets)
-    .values(
-      Array.from({ length: order.quantity }, () => ({
-        orderId: order.id,
-        eventId: order.eventId,
-        ownerId: order.userId,
-        secret: generateSecret(),
-      })),
-    );
+  await transaction.insert(tickets).values(
+    Array.from({ length: order.quantity }, () => ({
+      orderId: order.id,
+      eventId: order.eventId,
+      ownerId: order.userId,
+      secret: generateSecret(),
+    })),
+  );
 }
 
 /** Marks every ticket of `orderIds` as refunded and returns each one's holder. */
