@@ -2,7 +2,11 @@ import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { expect, onTestFinished, test } from "vitest";
-import { REPOSITORY_DIRECTORY, runCommand } from "../commands.ts";
+import {
+  exportApp,
+  REPOSITORY_DIRECTORY,
+  runCommand,
+} from "../support/commands.ts";
 
 const DEV_ONLY_PATTERNS = [
   /(admin|staff|member)@example\.com/,
@@ -46,20 +50,8 @@ test.each(["ios", "android"])(
       path.join(tmpdir(), "hotcue-bundle-"),
     );
     onTestFinished(() => rm(outputDirectory, { recursive: true }));
-    // The Hermes compiler has no Linux build for Arm.
-    const bytecodeFlags = process.arch === "arm64" ? ["--no-bytecode"] : [];
 
-    await runCommand([
-      "npx",
-      "expo",
-      "export",
-      "mobile",
-      "--platform",
-      platform,
-      "--output-dir",
-      outputDirectory,
-      ...bytecodeFlags,
-    ]);
+    await exportApp(platform, outputDirectory, "https://members.example.org");
 
     await expectProductionBundle(outputDirectory);
   },

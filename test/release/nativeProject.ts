@@ -9,7 +9,7 @@ import {
 } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { REPOSITORY_DIRECTORY, runCommand } from "../commands.ts";
+import { REPOSITORY_DIRECTORY, runCommand } from "../support/commands.ts";
 
 const GENERATED_PATH_PATTERN = /mobile[\\/](\.expo|android|dist|ios)$/;
 const EMPTY_PLIST = `<?xml version="1.0" encoding="UTF-8"?><plist version="1.0"><dict></dict></plist>`;

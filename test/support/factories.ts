@@ -12,10 +12,12 @@ import { generateSecret } from "@hotcue/server/secrets";
 import { eq, sql } from "drizzle-orm";
 import type { PgTable } from "drizzle-orm/pg-core";
 import { randomBytes } from "node:crypto";
+import { MemoryDatabase } from "../standIn/memoryDatabase.ts";
+import type { StandIn } from "../standIn/standIn.ts";
 import { TIME_ZONE } from "./venueTime.ts";
 
-// Factories insert rows directly and apply no rule. `target` is a test server or an AppContext.
-type Target = Pick<AppContext, "database" | "clock">;
+// Factories insert rows directly and apply no rule. `target` is a test server, the stand-in or an AppContext.
+type Target = Pick<AppContext | StandIn, "database" | "clock">;
 type Overrides<Table extends PgTable> = Partial<Table["$inferInsert"]>;
 
 export const ALL_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
@@ -177,6 +179,17 @@ export function createTestEvent(
   });
 }
 
+async function incrementSoldCount({ database }: Target, eventId: string) {
+  if (database instanceof MemoryDatabase) {
+    database.findRow(events, { id: eventId }).sold += 1;
+  } else {
+    await database
+      .update(events)
+      .set({ sold: sql`${events.sold} + 1` })
+      .where(eq(events.id, eventId));
+  }
+}
+
 /** Creates a valid ticket, with a paid order that cost nothing. */
 export async function createTestTicket(
   target: Target,
@@ -194,10 +207,7 @@ export async function createTestTicket(
     createdAt,
     paidAt: createdAt,
   });
-  await target.database
-    .update(events)
-    .set({ sold: sql`${events.sold} + 1` })
-    .where(eq(events.id, eventId));
+  await incrementSoldCount(target, eventId);
   return insertTestRow(target, tickets, {
     orderId: order.id,
     secret: generateSecret(),

@@ -2,7 +2,7 @@ import { execFile } from "node:child_process";
 import path from "node:path";
 import { promisify } from "node:util";
 
-export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, "..");
+export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 
 // Without these variables the Expo CLI contacts outside hosts.
 const EXPO_OFFLINE_ENV = {
@@ -26,4 +26,29 @@ export async function runCommand(
     maxBuffer: Infinity,
   });
   return stdout;
+}
+
+export function exportApp(
+  platform: string,
+  outputDirectory: string,
+  apiUrl: string,
+) {
+  // The Hermes compiler has no Linux build for Arm.
+  const bytecodeFlags = process.arch === "arm64" ? ["--no-bytecode"] : [];
+  return runCommand(
+    [
+      "npx",
+      "expo",
+      "export",
+      "--platform",
+      platform,
+      "--output-dir",
+      outputDirectory,
+      ...bytecodeFlags,
+    ],
+    {
+      cwd: path.join(REPOSITORY_DIRECTORY, "mobile"),
+      env: { EXPO_PUBLIC_API_URL: apiUrl },
+    },
+  );
 }
