@@ -1,0 +1,8 @@
+import { webcrypto } from "node:crypto";
+
+export { randomUUID } from "node:crypto";
+export const CryptoDigestAlgorithm = { SHA256: "SHA-256" };
+
+export function digest(algorithm: string, data: Uint8Array) {
+  return webcrypto.subtle.digest(algorithm, data);
+}
