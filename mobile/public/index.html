@@ -27,6 +27,12 @@
       :is(input, textarea, select):focus-visible {
         outline-offset: -1px;
       }
+      /* Two 12-hour inputs fit side by side on a 320 px screen only without their icons. */
+      @media (max-width: 359px) {
+        ::-webkit-calendar-picker-indicator {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,38 +1,47 @@
-import { useQuery } from "@tanstack/react-query";
 import { useRoute } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 import type { ComponentType, ReactElement } from "react";
-import QueryState from "@/src/components/QueryState";
+import Button from "@/src/components/Button";
+import EmptyState from "@/src/components/EmptyState";
+import LoadingState from "@/src/components/LoadingState";
 import Screen from "@/src/components/Screen";
-import { ConnectionError } from "@/src/lib/api/errors";
-
-type ScreenModule = { default: ComponentType };
 
 /**
  * Keeps a screen out of the browser's first download. Unlike `React.lazy`, which caches a rejection
  * and throws it to the root error boundary, a download that fails offline shows Retry.
  */
 export function createLazyScreen(
-  loadModule: () => Promise<ScreenModule>,
+  loadModule: () => Promise<{ default: ComponentType }>,
 ): ComponentType {
-  async function loadComponent(): Promise<{ Page: ComponentType }> {
-    try {
-      return { Page: (await loadModule()).default };
-    } catch {
-      throw new ConnectionError();
-    }
-  }
-
   return function LazyScreen(): ReactElement {
     const { name } = useRoute();
-    const query = useQuery({
-      queryKey: ["screenModule", name],
-      queryFn: loadComponent,
+    const {
+      data: Page,
+      isError,
+      refetch,
+    } = useQuery({
+      queryKey: ["screenComponent", name],
+      queryFn: async () => (await loadModule()).default,
       staleTime: Infinity,
     });
-    if (query.data) return <query.data.Page />;
+    if (Page) return <Page />;
     return (
       <Screen>
-        <QueryState query={query}>{() => null}</QueryState>
+        {isError ? (
+          <EmptyState
+            icon="wifi-off"
+            title="This page didn't load"
+            message="Check your connection and try again. If that doesn't help, close and reopen Hotcue."
+          >
+            <Button
+              label="Retry"
+              variant="secondary"
+              onPress={() => refetch()}
+            />
+          </EmptyState>
+        ) : (
+          <LoadingState />
+        )}
       </Screen>
     );
   };

@@ -24,7 +24,11 @@ export default function StackedTable<Item extends { id: string }>({
                   {titleColumn?.renderCell(item)}
                 </CellContent>
               </View>
-              {renderActions && <Row gap="xs">{renderActions(item)}</Row>}
+              {renderActions && (
+                <Row gap="xs" isWrapping style={styles.actions}>
+                  {renderActions(item)}
+                </Row>
+              )}
             </Row>
             {detailColumns.map(({ title, renderCell }) => (
               <Row key={title} role="cell" style={styles.detail}>
@@ -49,6 +53,7 @@ const styles = StyleSheet.create({
   table: { gap: spacing.md },
   cells: { gap: spacing.sm },
   title: { flex: 1, minWidth: 110 },
+  actions: { marginVertical: -spacing.xs },
   detail: { alignItems: "baseline" },
   detailTitle: { flex: 1 },
   detailValue: { flex: 2 },

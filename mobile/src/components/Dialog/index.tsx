@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import {
   KeyboardAvoidingView,
@@ -31,8 +32,10 @@ export default function Dialog({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -13,23 +13,19 @@ import { radii, spacing } from "@/src/constants/layout";
 import { useLayout } from "@/src/lib/useLayout";
 
 /** Keeps the header bar usable while a toast shows. */
-const HEADER_CLEARANCE = 57;
+const HEADER_CLEARANCE = 69;
 
-function Toast({ message }: MessageComponentProps): ReactElement {
+function Toast({ message, position }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { hasPermanentDrawer } = useLayout();
   const isSuccess = message.type === "success";
   return (
     <Pressable
       onPress={hideMessage}
       style={[
         styles.container,
-        {
-          marginTop:
-            insets.top +
-            spacing.md +
-            (hasPermanentDrawer ? 0 : HEADER_CLEARANCE),
-        },
+        position === "top"
+          ? { marginTop: insets.top + HEADER_CLEARANCE }
+          : { marginBottom: insets.bottom + spacing.xl },
       ]}
     >
       <Row
@@ -58,10 +54,11 @@ function Toast({ message }: MessageComponentProps): ReactElement {
 
 /** Displays the messages of `showToast`. */
 export default function ToastHost(): ReactElement {
+  const { hasPermanentDrawer } = useLayout();
   // The library animates on the native driver only, which browsers lack.
   return (
     <FlashMessage
-      position="top"
+      position={hasPermanentDrawer ? "bottom" : "top"}
       animated={Platform.OS !== "web"}
       MessageComponent={Toast}
     />

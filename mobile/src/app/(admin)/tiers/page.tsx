@@ -50,7 +50,7 @@ const COLUMNS: Column<Tier>[] = [
   {
     title: "Privileges",
     flex: 2,
-    renderCell: (tier) => tier.privileges.join("\n"),
+    renderCell: (tier) => tier.privileges.join(" · "),
   },
 ];
 
