@@ -51,8 +51,18 @@ CREATE TABLE "bookings" (
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"state" "booking_state" DEFAULT 'confirmed' NOT NULL,
+	"cancellation_reason" text,
 	"idempotency_key" uuid,
 	CONSTRAINT "bookings_positive_duration" CHECK (starts_at < ends_at)
+);
+--> statement-breakpoint
+CREATE TABLE "studio_closures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"studio_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "studio_closures_positive_duration" CHECK (starts_at < ends_at)
 );
 --> statement-breakpoint
 CREATE TABLE "studios" (
@@ -209,6 +219,7 @@ ALTER TABLE "audit_logs" ADD CONSTRAINT "audit_logs_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "studio_closures" ADD CONSTRAINT "studio_closures_studio_id_studios_id_fk" FOREIGN KEY ("studio_id") REFERENCES "public"."studios"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "studios" ADD CONSTRAINT "studios_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unlock_logs" ADD CONSTRAINT "unlock_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unlock_logs" ADD CONSTRAINT "unlock_logs_door_id_doors_id_fk" FOREIGN KEY ("door_id") REFERENCES "public"."doors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -231,7 +242,10 @@ CREATE INDEX "sign_in_attempts_email_at_index" ON "sign_in_attempts" USING btree
 CREATE INDEX "sign_in_attempts_ip_address_at_index" ON "sign_in_attempts" USING btree ("ip_address","at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_ends_at_index" ON "bookings" USING btree ("user_id","ends_at");--> statement-breakpoint
+CREATE INDEX "bookings_starts_at_id_index" ON "bookings" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_studio_id_starts_at_id_index" ON "bookings" USING btree ("studio_id","starts_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_user_id_idempotency_key_index" ON "bookings" USING btree ("user_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "studio_closures_studio_id_ends_at_starts_at_index" ON "studio_closures" USING btree ("studio_id","ends_at","starts_at");--> statement-breakpoint
 CREATE INDEX "unlock_logs_at_id_index" ON "unlock_logs" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "unlock_logs_user_id_at_id_index" ON "unlock_logs" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "unlock_logs_user_id_door_id_index" ON "unlock_logs" USING btree ("user_id","door_id") WHERE is_pending;--> statement-breakpoint

@@ -1,0 +1,174 @@
+import type {
+  Booking,
+  BookingInput,
+  BookingQuery,
+} from "@hotcue/core/api/bookings";
+import type { Page } from "@hotcue/core/api/paging";
+import type { VenueTime } from "@hotcue/core/model";
+import {
+  applyBookingChanges,
+  BOOKING_REFUSAL_STATUS_CODES,
+  getBookingPeriod,
+  validateBookingRequest,
+  type BookingRefusal,
+} from "@hotcue/core/rules/bookings";
+import {
+  getBookingState,
+  validateBookingEditable,
+} from "@hotcue/core/rules/bookingState";
+import { eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { getVenueTime, type AppContext } from "../../context.ts";
+import { runInTransaction } from "../../db/database.ts";
+import { mapPage } from "../../db/paging.ts";
+import { bookings } from "../../db/schema/bookings.ts";
+import {
+  assertNoRefusal,
+  RefusalError,
+  requireRecord,
+} from "../../http/refusal.ts";
+import { studioRepository } from "../studios/repository.ts";
+import { lockBooking } from "./lockBooking.ts";
+import {
+  cancelBookings,
+  findBooking,
+  moveBooking,
+  selectUserBookings,
+} from "./repository.ts";
+import {
+  insertTentativeBooking,
+  lockUserAndStudio,
+  selectUsage,
+} from "./usageRepository.ts";
+
+export function applyBookingState(
+  booking: Booking,
+  venueTime: VenueTime,
+): Booking {
+  return { ...booking, state: getBookingState(booking, venueTime) };
+}
+
+function assertBookable(refusal: BookingRefusal | null): void {
+  if (refusal)
+    throw new RefusalError(BOOKING_REFUSAL_STATUS_CODES[refusal.code], refusal);
+}
+
+export async function listUserBookings(
+  context: AppContext,
+  userId: string,
+  query: BookingQuery,
+): Promise<Page<Booking>> {
+  const venueTime = getVenueTime(context);
+  const page = await selectUserBookings(
+    context.database,
+    userId,
+    query,
+    venueTime.now,
+  );
+  return mapPage(page, (booking) => applyBookingState(booking, venueTime));
+}
+
+export function createBooking(
+  context: AppContext,
+  userId: string,
+  request: BookingInput,
+  idempotencyKey: string | null,
+): Promise<Booking> {
+  const { studioId } = request;
+  const booking = {
+    id: randomUUID(),
+    userId,
+    studioId,
+    ...getBookingPeriod(request),
+  };
+  return runInTransaction(context.database, async (transaction) => {
+    const { studioName, ...user } = requireRecord(
+      await lockUserAndStudio(transaction, userId, studioId),
+      "studio",
+    );
+    const venueTime = getVenueTime(context);
+    const { originalBookingId, ...usage } = await insertTentativeBooking(
+      transaction,
+      booking,
+      idempotencyKey,
+      venueTime.now,
+    );
+    if (originalBookingId !== null) {
+      const originalBooking = await findBooking(transaction, originalBookingId);
+      return applyBookingState(
+        requireRecord(originalBooking, "booking"),
+        venueTime,
+      );
+    }
+    assertBookable(
+      validateBookingRequest(
+        request,
+        { ...usage, user, studioName },
+        venueTime,
+      ),
+    );
+    return {
+      ...booking,
+      studioName,
+      state: "confirmed",
+      cancellationReason: null,
+    };
+  });
+}
+
+export function changeBooking(
+  context: AppContext,
+  ownerId: string,
+  bookingId: string,
+  changes: Partial<BookingInput>,
+): Promise<Booking> {
+  return runInTransaction(context.database, async (transaction) => {
+    const { user, booking } = await lockBooking(transaction, {
+      bookingId,
+      ownerId,
+      targetStudioId: changes.studioId,
+    });
+    const venueTime = getVenueTime(context);
+    assertNoRefusal(409, validateBookingEditable(booking, venueTime));
+
+    const request = applyBookingChanges(booking, changes);
+    const studio = requireRecord(
+      await studioRepository.findById(transaction, request.studioId),
+      "studio",
+    );
+    const target = { studioId: studio.id, ...getBookingPeriod(request) };
+    const changedBooking = { ...booking, ...target, studioName: studio.name };
+    const usage = await selectUsage(transaction, changedBooking, venueTime.now);
+    assertBookable(
+      validateBookingRequest(
+        request,
+        {
+          ...usage,
+          user: requireRecord(user, "member"),
+          studioName: studio.name,
+        },
+        venueTime,
+      ),
+    );
+    await moveBooking(transaction, bookingId, target);
+    return changedBooking;
+  });
+}
+
+/** Cancelling a cancelled booking succeeds, so that a request whose reply was lost can be repeated. */
+export function cancelOwnBooking(
+  context: AppContext,
+  ownerId: string,
+  bookingId: string,
+): Promise<Booking> {
+  return runInTransaction(context.database, async (transaction) => {
+    const { booking } = await lockBooking(transaction, { bookingId, ownerId });
+    if (booking.state === "cancelled") return booking;
+    assertNoRefusal(
+      409,
+      validateBookingEditable(booking, getVenueTime(context)),
+    );
+    await cancelBookings(transaction, eq(bookings.id, bookingId), null);
+    return { ...booking, state: "cancelled" };
+  });
+}
