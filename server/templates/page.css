@@ -81,3 +81,31 @@ hr {
   text-decoration: none;
   cursor: pointer;
 }
+.badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 999px;
+  background: #64748b;
+  color: #fff;
+  font-size: 12px;
+  font-weight: 700;
+}
+.badge.active {
+  background: #027a3a;
+}
+.badge.checked_in {
+  background: #0073e6;
+}
+.pass > :first-child {
+  margin: 0 0 4px;
+}
+.pass h1 {
+  font-size: clamp(18px, 3.6vh, 26px);
+}
+.pass img {
+  display: block;
+  width: min(296px, 100%, max(185px, 46vh));
+  aspect-ratio: 1;
+  margin: 0 auto -8px;
+  image-rendering: pixelated;
+}

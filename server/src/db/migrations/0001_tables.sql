@@ -250,6 +250,7 @@ CREATE INDEX "unlock_logs_at_id_index" ON "unlock_logs" USING btree ("at","id");
 CREATE INDEX "unlock_logs_user_id_at_id_index" ON "unlock_logs" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "unlock_logs_user_id_door_id_index" ON "unlock_logs" USING btree ("user_id","door_id") WHERE is_pending;--> statement-breakpoint
 CREATE INDEX "guest_passes_host_id_created_at_index" ON "guest_passes" USING btree ("host_id","created_at");--> statement-breakpoint
+CREATE INDEX "guest_passes_host_id_visit_date_created_at_id_index" ON "guest_passes" USING btree ("host_id","visit_date","created_at","id");--> statement-breakpoint
 CREATE INDEX "guest_passes_visit_date_index" ON "guest_passes" USING btree ("visit_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "guest_passes_host_id_idempotency_key_index" ON "guest_passes" USING btree ("host_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "scan_logs_at_id_index" ON "scan_logs" USING btree ("at","id");--> statement-breakpoint

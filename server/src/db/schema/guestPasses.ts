@@ -34,6 +34,7 @@ export const guestPasses = pgTable(
   },
   (table) => [
     index().on(table.hostId, table.createdAt),
+    index().on(table.hostId, table.visitDate, table.createdAt, table.id),
     index().on(table.visitDate),
     uniqueIndex()
       .on(table.hostId, table.idempotencyKey)
