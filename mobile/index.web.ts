@@ -1,4 +1,5 @@
 import "@/src/lib/configureZod";
+import "@/src/assets/browser.css";
 import { loadQrDecoder } from "@/src/lib/device/browserQrDecoder";
 import { startApp } from "@/src/startApp";
 
