@@ -55,7 +55,11 @@ export const users = pgTable(
       "gin",
       table.searchText.op("gin_trgm_ops"),
     ),
-    index().on(table.status, table.expiresAt),
+    index().on(table.status, table.searchText, table.id),
+    index().on(table.status, table.expiresAt, table.id),
+    index()
+      .on(table.role)
+      .where(sql`role = 'admin'`),
     index()
       .on(table.pushToken)
       .where(sql`push_token is not null`),

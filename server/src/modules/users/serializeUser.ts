@@ -1,7 +1,9 @@
 import type { OwnUser, User } from "@hotcue/core/api/me";
+import type { AdminUser } from "@hotcue/core/api/users";
 import type { VenueTime } from "@hotcue/core/model";
 import { getMembershipStatus } from "@hotcue/core/rules/membership";
 import { resolveNotificationSettings } from "@hotcue/core/rules/notificationSettings";
+import type { AdminUserRow } from "./adminRepository.ts";
 import type { UserRow } from "./repository.ts";
 
 export function serializeUser(user: UserRow, venueTime: VenueTime): User {
@@ -27,4 +29,11 @@ export function serializeOwnUser(user: UserRow, venueTime: VenueTime): OwnUser {
       user.notificationSettings,
     ),
   };
+}
+
+export function serializeAdminUser(
+  user: AdminUserRow,
+  venueTime: VenueTime,
+): AdminUser {
+  return { ...serializeUser(user, venueTime), tierName: user.tierName };
 }
