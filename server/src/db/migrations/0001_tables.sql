@@ -271,5 +271,7 @@ CREATE INDEX "tickets_event_id_index" ON "tickets" USING btree ("event_id");--> 
 CREATE INDEX "tickets_owner_id_index" ON "tickets" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "users_search_text_id_index" ON "users" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "users_search_trigram_index" ON "users" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "users_status_expires_at_index" ON "users" USING btree ("status","expires_at");--> statement-breakpoint
+CREATE INDEX "users_status_search_text_id_index" ON "users" USING btree ("status","search_text","id");--> statement-breakpoint
+CREATE INDEX "users_status_expires_at_id_index" ON "users" USING btree ("status","expires_at","id");--> statement-breakpoint
+CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE role = 'admin';--> statement-breakpoint
 CREATE INDEX "users_push_token_index" ON "users" USING btree ("push_token") WHERE push_token is not null;
