@@ -40,3 +40,7 @@ test.each([
 ])("parses %j as %s", (text, expectedCents) => {
   expect(parseDecimalAmount(text, "USD")).toBe(expectedCents);
 });
+
+test("HUF has the processor's 2 digits, not Intl's 0", () => {
+  expect(parseDecimalAmount("5000", "HUF")).toBe(500_000);
+});

@@ -1,17 +1,33 @@
+// Fixed here because Intl reports cash usage, which varies by runtime: 0 digits for HUF, which processors charge with 2.
+const CURRENCIES_BY_DIGIT_COUNT = [
+  {
+    digitCount: 0,
+    currencies:
+      "BIF CLP DJF GNF IRR JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF",
+  },
+  { digitCount: 3, currencies: "BHD IQD JOD KWD LYD OMR TND" },
+  { digitCount: 4, currencies: "CLF" },
+];
+
+/** Returns the number of minor-unit digits with which the processor reads `currency`: 2 for USD, 0 for JPY. */
+export function getFractionDigitCount(currency: string): number {
+  return (
+    CURRENCIES_BY_DIGIT_COUNT.find(({ currencies }) =>
+      currencies.includes(currency),
+    )?.digitCount ?? 2
+  );
+}
+
 const currencyFormats: Record<string, Intl.NumberFormat> = {};
 
 function getCurrencyFormat(currency: string): Intl.NumberFormat {
+  const digitCount = getFractionDigitCount(currency);
   return (currencyFormats[currency] ??= new Intl.NumberFormat("en-US", {
     style: "currency",
     currency,
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
   }));
-}
-
-/** Returns the number of minor-unit digits of `currency`: 2 for USD, 0 for JPY. */
-export function getFractionDigitCount(currency: string): number {
-  return (
-    getCurrencyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2
-  );
 }
 
 /** Formats `amountCents`, in minor units of `currency`, as "$15.00". */
