@@ -9,7 +9,11 @@ export const EXPIRING_SOON_DAYS = 14;
 
 export type StoredMembership = Membership & { tierId: string | null };
 
-function resolveStatus(
+/**
+ * Only `change.status` starts or lifts a suspension. Otherwise a user with
+ * no tier is pending, and setting a tier or an expiry date activates.
+ */
+export function resolveStoredStatus(
   stored: StoredMembership,
   change: Partial<StoredMembership>,
 ): UserStatus {
@@ -21,10 +25,7 @@ function resolveStatus(
   return isAssignedOrRenewed && status === stored.status ? "active" : status;
 }
 
-/**
- * Returns the values to store after `change`. Only `change.status` starts or lifts a suspension.
- * Otherwise a user with no tier is pending, and setting a tier or an expiry date activates.
- */
+/** Returns the values to store after `change`. */
 export function applyMembershipChange(
   stored: StoredMembership,
   change: Partial<StoredMembership>,
@@ -39,7 +40,7 @@ export function applyMembershipChange(
     tierId = stored.tierId,
     expiresAt = isStoredDateObsolete ? null : stored.expiresAt,
   } = change;
-  return { tierId, expiresAt, status: resolveStatus(stored, change) };
+  return { tierId, expiresAt, status: resolveStoredStatus(stored, change) };
 }
 
 /** Returns the date from which a renewal counts, so that renewing early loses no days. */

@@ -66,6 +66,7 @@ async function saveUserChanges(
       transaction,
       user.id,
       venueTime,
+      "Your membership was suspended.",
     );
     description += ` (${formatCount(counts.futureBookingCount, "booking")} cancelled, ${formatCount(counts.activePassCount, "guest pass", "guest passes")} revoked)`;
   }

@@ -1,20 +1,14 @@
 import type { BookingAndPassCounts } from "@hotcue/core/api/users";
 import type { VenueTime } from "@hotcue/core/model";
 import { getToday } from "@hotcue/core/time/venueTime";
-import { and, eq, gt, gte, type SQL } from "drizzle-orm";
+import { and, eq, gte, sql, type SQL } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/database.ts";
 import { bookings } from "../../db/schema/bookings.ts";
 import { guestPasses } from "../../db/schema/guestPasses.ts";
+import { cancelBookings } from "../bookings/repository.ts";
 
-function buildFutureBookingCondition(
-  userId: string,
-  { now }: VenueTime,
-): SQL | undefined {
-  return and(
-    eq(bookings.userId, userId),
-    eq(bookings.state, "confirmed"),
-    gt(bookings.startsAt, now.toISOString()),
-  );
+function buildFutureBookingCondition(userId: string, { now }: VenueTime): SQL {
+  return sql`${bookings.userId} = ${userId} and ${bookings.state} = 'confirmed' and ${bookings.startsAt} > ${now.toISOString()}`;
 }
 
 function buildActivePassCondition(
@@ -51,17 +45,19 @@ export async function cancelBookingsAndPasses(
   transaction: Transaction,
   userId: string,
   venueTime: VenueTime,
+  cancellationReason: string | null = null,
 ): Promise<BookingAndPassCounts> {
-  const cancellation = await transaction
-    .update(bookings)
-    .set({ state: "cancelled" })
-    .where(buildFutureBookingCondition(userId, venueTime));
+  const cancelledBookings = await cancelBookings(
+    transaction,
+    buildFutureBookingCondition(userId, venueTime),
+    cancellationReason,
+  );
   const revocation = await transaction
     .update(guestPasses)
     .set({ state: "revoked" })
     .where(buildActivePassCondition(userId, venueTime));
   return {
-    futureBookingCount: cancellation.rowCount ?? 0,
+    futureBookingCount: cancelledBookings.length,
     activePassCount: revocation.rowCount ?? 0,
   };
 }

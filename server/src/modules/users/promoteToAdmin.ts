@@ -1,3 +1,4 @@
+import { resolveStoredStatus } from "@hotcue/core/rules/membershipChange";
 import { runInTransaction, type Database } from "../../db/database.ts";
 import { insertAuditEntry } from "../audit/repository.ts";
 import { findOrCreateUser, updateUserRow } from "./repository.ts";
@@ -10,7 +11,7 @@ export function promoteToAdmin(
 ): Promise<void> {
   return runInTransaction(database, async (transaction) => {
     const user = await findOrCreateUser(transaction, email, now);
-    const reinstatedStatus = user.tierId ? "active" : "pending";
+    const reinstatedStatus = resolveStoredStatus(user, { status: "active" });
     await updateUserRow(transaction, user.id, {
       role: "admin",
       status: user.status === "suspended" ? reinstatedStatus : user.status,
