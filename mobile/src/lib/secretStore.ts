@@ -23,17 +23,20 @@ export async function writeSecret(key: string, value: string): Promise<void> {
   ]);
 }
 
-async function deleteSecret(key: string): Promise<void> {
+export async function deleteSecret(key: string): Promise<void> {
   await deleteItemAsync(key);
   await AsyncStorage.removeItem(MARKER_PREFIX + key);
 }
 
-/** A secret whose deletion fails keeps its marker, so the next call tries it again. */
-export async function clearSecrets(): Promise<void> {
-  const markedKeys = (await AsyncStorage.getAllKeys())
+export async function listSecretKeys(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys())
     .filter((key) => key.startsWith(MARKER_PREFIX))
     .map((key) => key.slice(MARKER_PREFIX.length));
+}
+
+/** A secret whose deletion fails keeps its marker, so the next call tries it again. */
+export async function clearSecrets(): Promise<void> {
   // The iOS keychain keeps the token across a reinstall, which removes its marker.
-  const keys = new Set([SESSION_TOKEN_KEY, ...markedKeys]);
+  const keys = new Set([SESSION_TOKEN_KEY, ...(await listSecretKeys())]);
   await Promise.allSettled([...keys].map(deleteSecret));
 }

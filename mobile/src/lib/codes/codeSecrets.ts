@@ -45,3 +45,17 @@ export function refreshCodeSecrets(): Promise<void> {
     { cancelRefetch: false },
   );
 }
+
+/** Deletes every stored secret of `kind` except those of `retainedIds`. */
+export async function pruneCodeSecrets(
+  kind: CodeSubject["kind"],
+  retainedIds: string[],
+): Promise<void> {
+  const prefix = getSecretKey({ kind, id: "" });
+  const staleKeys = (await listSecretKeys()).filter(
+    (key) =>
+      key.startsWith(prefix) && !retainedIds.includes(key.slice(prefix.length)),
+  );
+  for (const key of staleKeys) queryClient.removeQueries({ queryKey: [key] });
+  await Promise.allSettled(staleKeys.map(deleteSecret));
+}
