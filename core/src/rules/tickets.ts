@@ -1,3 +1,4 @@
+import type { DeletionPreview } from "../api/accountDeletion.ts";
 import type { Ticket } from "../api/tickets.ts";
 import type { Refusal, TicketState, UserStatus } from "../model.ts";
 import {
@@ -48,4 +49,23 @@ export function validateTicketTransfer(
       message: "You can't send tickets while your membership is suspended.",
     };
   return validateEventOpen(ticket.event, now);
+}
+
+/** Counts the usable `tickets` of each event, next event first. */
+export function countUsableTicketsByEvent(
+  tickets: readonly Ticket[],
+  now: Date,
+): DeletionPreview["lostTickets"] {
+  const usableTickets = sortTickets(tickets, now).filter((ticket) =>
+    isTicketUsable(ticket, now),
+  );
+  const eventsById = new Map(
+    usableTickets.map(({ event }) => [event.id, event]),
+  );
+  return [...eventsById.values()].map(({ id, title, startsAt }) => ({
+    eventId: id,
+    title,
+    startsAt,
+    ticketCount: usableTickets.filter(({ eventId }) => eventId === id).length,
+  }));
 }

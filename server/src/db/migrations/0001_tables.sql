@@ -2,6 +2,7 @@ CREATE TYPE "public"."sign_in_attempt_kind" AS ENUM('code_request', 'wrong_code'
 CREATE TYPE "public"."booking_state" AS ENUM('confirmed', 'cancelled', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."unlock_result" AS ENUM('ok', 'denied', 'lock_error');--> statement-breakpoint
 CREATE TYPE "public"."guest_pass_state" AS ENUM('active', 'checked_in', 'revoked', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('bookingReminder', 'guestArrived', 'eventToday', 'membershipEnding');--> statement-breakpoint
 CREATE TYPE "public"."scan_kind" AS ENUM('member', 'guest', 'ticket');--> statement-breakpoint
 CREATE TYPE "public"."scan_method" AS ENUM('scan', 'manual', 'override');--> statement-breakpoint
 CREATE TYPE "public"."scan_result" AS ENUM('ok', 'already_used', 'invalid', 'expired', 'not_allowed');--> statement-breakpoint
@@ -109,6 +110,14 @@ CREATE TABLE "images" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"data" "bytea" NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "enqueued_reminders" (
+	"kind" "notification_kind" NOT NULL,
+	"user_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"subject_time" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "enqueued_reminders_pkey" PRIMARY KEY("subject_id","user_id","kind","subject_time")
 );
 --> statement-breakpoint
 CREATE TABLE "scan_logs" (
@@ -253,6 +262,7 @@ CREATE INDEX "guest_passes_host_id_created_at_index" ON "guest_passes" USING btr
 CREATE INDEX "guest_passes_host_id_visit_date_created_at_id_index" ON "guest_passes" USING btree ("host_id","visit_date","created_at","id");--> statement-breakpoint
 CREATE INDEX "guest_passes_visit_date_index" ON "guest_passes" USING btree ("visit_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "guest_passes_host_id_idempotency_key_index" ON "guest_passes" USING btree ("host_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
+CREATE INDEX "enqueued_reminders_subject_time_index" ON "enqueued_reminders" USING btree ("subject_time");--> statement-breakpoint
 CREATE INDEX "scan_logs_at_id_index" ON "scan_logs" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "scan_logs_user_id_at_id_index" ON "scan_logs" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "scan_logs_staff_id_idempotency_key_index" ON "scan_logs" USING btree ("staff_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
