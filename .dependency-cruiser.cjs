@@ -57,7 +57,7 @@ module.exports = {
     doNotFollow: { path: "node_modules" },
     exclude: { path: "^[^/]+/(dist|\\.expo|ios|android|node_modules)/" },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: `${__dirname}/mobile/tsconfig.json` },
+    tsConfig: { fileName: "tsconfig.json" },
     enhancedResolveOptions: {
       exportsFields: ["exports"],
       conditionNames: ["import", "require", "node", "default"],

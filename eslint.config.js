@@ -61,7 +61,10 @@ export default defineConfig(
       ],
     },
   },
-  { files: ["*.config.ts"], extends: [typescript.configs.disableTypeChecked] },
+  {
+    files: ["**/*.config.ts"],
+    extends: [typescript.configs.disableTypeChecked],
+  },
   {
     rules: {
       "@typescript-eslint/consistent-type-definitions": ["error", "type"],
