@@ -128,6 +128,8 @@ CREATE TABLE "scan_logs" (
 	"user_id" uuid,
 	"result" "scan_result" NOT NULL,
 	"reason" text NOT NULL,
+	"is_warning" boolean DEFAULT false NOT NULL,
+	"first_used_at" timestamp (3) with time zone,
 	"method" "scan_method" DEFAULT 'scan' NOT NULL,
 	"idempotency_key" uuid,
 	"at" timestamp (3) with time zone NOT NULL
@@ -235,7 +237,6 @@ ALTER TABLE "unlock_logs" ADD CONSTRAINT "unlock_logs_door_id_doors_id_fk" FOREI
 ALTER TABLE "guest_passes" ADD CONSTRAINT "guest_passes_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guest_passes" ADD CONSTRAINT "guest_passes_checked_in_by_users_id_fk" FOREIGN KEY ("checked_in_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_logs" ADD CONSTRAINT "scan_logs_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "scan_logs" ADD CONSTRAINT "scan_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_graphic_id_images_id_fk" FOREIGN KEY ("graphic_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +266,9 @@ CREATE UNIQUE INDEX "guest_passes_host_id_idempotency_key_index" ON "guest_passe
 CREATE INDEX "enqueued_reminders_subject_time_index" ON "enqueued_reminders" USING btree ("subject_time");--> statement-breakpoint
 CREATE INDEX "scan_logs_at_id_index" ON "scan_logs" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "scan_logs_user_id_at_id_index" ON "scan_logs" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "scan_logs_staff_id_at_id_index" ON "scan_logs" USING btree ("staff_id","at","id");--> statement-breakpoint
+CREATE INDEX "scan_logs_refusal_index" ON "scan_logs" USING btree ("at","id") WHERE result <> 'ok';--> statement-breakpoint
+CREATE INDEX "scan_logs_method_at_id_index" ON "scan_logs" USING btree ("method","at","id") WHERE method <> 'scan';--> statement-breakpoint
 CREATE UNIQUE INDEX "scan_logs_staff_id_idempotency_key_index" ON "scan_logs" USING btree ("staff_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "schedule_slots_date_start_id_index" ON "schedule_slots" USING btree ("date","start","id");--> statement-breakpoint
 CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint

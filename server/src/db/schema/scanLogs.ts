@@ -1,6 +1,7 @@
 import { SCAN_KINDS, SCAN_METHODS, SCAN_RESULTS } from "@hotcue/core/model";
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   index,
   pgEnum,
   pgTable,
@@ -26,11 +27,17 @@ export const scanLogs = pgTable(
     kind: scanKind(),
     /** The user, guest pass or ticket; null for an "invalid" result. */
     subjectId: uuid(),
-    /** The card holder, the pass's host or the ticket's owner at the time of the scan. */
-    userId: uuid().references(() => users.id),
+    /**
+     * The card holder, the pass's host or the ticket's owner at the time of the scan. It has no
+     * foreign key, whose check would lock the user after the ticket and deadlock with account deletion.
+     */
+    userId: uuid(),
     result: scanResult().notNull(),
     /** The text that staff saw. Holds no person's name, so it outlives account deletion. */
     reason: text().notNull(),
+    /** True for a refusal that staff saw in amber. */
+    isWarning: boolean().notNull().default(false),
+    firstUsedAt: column.instant(),
     method: scanMethod().notNull().default("scan"),
     idempotencyKey: uuid(),
     at: column.instant().notNull(),
@@ -38,6 +45,13 @@ export const scanLogs = pgTable(
   (table) => [
     index().on(table.at, table.id),
     index().on(table.userId, table.at, table.id),
+    index().on(table.staffId, table.at, table.id),
+    index("scan_logs_refusal_index")
+      .on(table.at, table.id)
+      .where(sql`result <> 'ok'`),
+    index()
+      .on(table.method, table.at, table.id)
+      .where(sql`method <> 'scan'`),
     uniqueIndex()
       .on(table.staffId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),

@@ -1,0 +1,183 @@
+import type { ScanRecord, ScanVerdict } from "../api/scan.ts";
+import { SCAN_RESULT_LABELS } from "../labels.ts";
+import type {
+  GuestPassState,
+  Refusal,
+  ScanResult,
+  TicketState,
+  UserStatus,
+  VenueTime,
+} from "../model.ts";
+import { formatDate, formatInstantPhrase } from "../time/format.ts";
+import { HOUR_MS, MINUTE_MS } from "../time/units.ts";
+import {
+  getCalendarDate,
+  getToday,
+  getWallClockTime,
+} from "../time/venueTime.ts";
+import { hasEventEnded, type EventLifetime } from "./events.ts";
+import { getGuestPassState } from "./guestPassState.ts";
+import { getMembershipStatus, type Membership } from "./membership.ts";
+import type { CodeVerification } from "./qrCode.ts";
+
+/** A ticket is valid from this long before its event starts. */
+export const ADMISSION_LEAD_MS = 3 * HOUR_MS;
+const OVERRIDE_TIMEOUT_MS = 10 * MINUTE_MS;
+
+function createVerdict(result: ScanResult, reason: string): ScanVerdict {
+  const color = result === "ok" ? "green" : "red";
+  return { result, color, reason, firstUsedAt: null };
+}
+
+function createWarning(result: ScanResult, reason: string): ScanVerdict {
+  return { ...createVerdict(result, reason), color: "amber" };
+}
+
+function createReuseVerdict(
+  reasonPrefix: string,
+  firstUsedAt: string | null,
+  venueTime: VenueTime,
+): ScanVerdict {
+  const reason = firstUsedAt
+    ? `${reasonPrefix} ${formatInstantPhrase(firstUsedAt, venueTime)}`
+    : reasonPrefix;
+  return { ...createVerdict("already_used", reason), firstUsedAt };
+}
+
+export const INVALID_CODE_VERDICT = createVerdict(
+  "invalid",
+  "This code matches no card, guest pass or ticket",
+);
+const OLD_CODE_VERDICT = createWarning("expired", "Ask for the live code");
+
+const MEMBER_VERDICTS: Record<UserStatus, ScanVerdict> = {
+  active: createVerdict("ok", "Membership is active"),
+  pending: createVerdict("not_allowed", "No membership yet"),
+  suspended: createVerdict("not_allowed", "Membership is suspended"),
+  expired: createVerdict("not_allowed", "Membership has expired"),
+};
+
+/** A check-in without a code passes "valid" as `verification`. */
+export function evaluateMemberScan(
+  member: Membership,
+  verification: CodeVerification,
+  venueTime: VenueTime,
+): ScanVerdict {
+  if (verification === "invalid_signature") return INVALID_CODE_VERDICT;
+  if (verification === "outside_window") return OLD_CODE_VERDICT;
+  return MEMBER_VERDICTS[getMembershipStatus(member, venueTime)];
+}
+
+export function evaluateGuestPassScan(
+  pass: {
+    state: GuestPassState;
+    visitDate: string;
+    checkedInAt: string | null;
+  },
+  venueTime: VenueTime,
+): ScanVerdict {
+  switch (getGuestPassState(pass, venueTime)) {
+    case "checked_in":
+      return createReuseVerdict(
+        "Guest already checked in",
+        pass.checkedInAt,
+        venueTime,
+      );
+    case "revoked":
+      return createVerdict("not_allowed", "This pass was revoked");
+    case "expired":
+      return createVerdict(
+        "expired",
+        `This pass was for ${formatDate(pass.visitDate)}`,
+      );
+    case "active":
+      return pass.visitDate === getToday(venueTime)
+        ? createVerdict("ok", "Pass is valid today")
+        : createWarning(
+            "not_allowed",
+            `This pass is for ${formatDate(pass.visitDate)}`,
+          );
+  }
+}
+
+export type ScannedTicket = {
+  state: TicketState;
+  usedAt: string | null;
+  owner: { status: UserStatus };
+  event: EventLifetime & { title: string; startsAt: string };
+};
+
+function evaluateAdmissionTime(
+  event: ScannedTicket["event"],
+  isOverride: boolean,
+  { now, timeZone }: VenueTime,
+): ScanVerdict {
+  function describeInstant(instant: string): string {
+    return `on ${formatDate(getCalendarDate(instant, timeZone))} at ${getWallClockTime(instant, timeZone)}`;
+  }
+  if (hasEventEnded(event, now))
+    return createVerdict(
+      "expired",
+      `${event.title} ended ${describeInstant(event.endsAt)}`,
+    );
+  if (now.getTime() >= Date.parse(event.startsAt) - ADMISSION_LEAD_MS)
+    return createVerdict("ok", "Ticket is valid");
+  const eventPhrase = `for ${event.title} ${describeInstant(event.startsAt)}`;
+  return isOverride
+    ? createVerdict("ok", `Used early, ${eventPhrase}`)
+    : createWarning("not_allowed", `This ticket is ${eventPhrase}`);
+}
+
+/** `isOverride` admits an early ticket and changes no other result. */
+export function evaluateTicketScan(
+  ticket: ScannedTicket,
+  verification: CodeVerification,
+  venueTime: VenueTime,
+  { isOverride = false }: { isOverride?: boolean } = {},
+): ScanVerdict {
+  if (verification === "invalid_signature") return INVALID_CODE_VERDICT;
+  // A ticket that is refunded after its use keeps `usedAt`.
+  if (ticket.state === "used" || ticket.usedAt !== null)
+    return createReuseVerdict("First used", ticket.usedAt, venueTime);
+  if (ticket.event.cancelledAt !== null)
+    return createVerdict("not_allowed", "This event was cancelled");
+  if (ticket.state === "refunded")
+    return createVerdict("not_allowed", "This ticket was refunded");
+  if (verification === "outside_window") return OLD_CODE_VERDICT;
+  if (ticket.owner.status === "suspended")
+    return createVerdict("not_allowed", "The ticket holder is suspended");
+  return evaluateAdmissionTime(ticket.event, isOverride, venueTime);
+}
+
+type ScanOutcome = Pick<ScanRecord, "kind" | "result" | "color">;
+
+export function isEarlyTicket({ kind, result, color }: ScanOutcome): boolean {
+  return kind === "ticket" && result === "not_allowed" && color === "amber";
+}
+
+/** "Use ticket anyway" relies on the earlier `scan` for proof of a live code, so it is open for a limited time. */
+export function validateOverride(
+  scan: ScanOutcome & { at: string },
+  now: Date,
+): Refusal | null {
+  if (!isEarlyTicket(scan))
+    return {
+      code: "override_not_allowed",
+      message: "Only a ticket that was shown early can be used anyway.",
+    };
+  return now.getTime() - Date.parse(scan.at) > OVERRIDE_TIMEOUT_MS
+    ? {
+        code: "override_expired",
+        message: "That scan was a while ago. Scan the ticket again.",
+      }
+    : null;
+}
+
+/** Returns the headline of a result: "Checked in", "Old code", "Too early". */
+export function getScanLabel({
+  result,
+  color,
+}: Pick<ScanVerdict, "result" | "color">): string {
+  if (color !== "amber") return SCAN_RESULT_LABELS[result];
+  return result === "expired" ? "Old code" : "Too early";
+}
