@@ -5,11 +5,21 @@ import {
   countCalendarDays,
   getWeekday,
 } from "../time/calendar.ts";
-import { getToday, resolveTimeRange } from "../time/venueTime.ts";
+import { HOUR_MS } from "../time/units.ts";
+import {
+  getToday,
+  getWallClockTime,
+  resolveInstant,
+  resolveTimeRange,
+} from "../time/venueTime.ts";
 
 export const WEEK_DAY_COUNT = 7;
 const DEFAULT_RANGE_DAY_COUNT = 15;
 const MAX_RANGE_DAY_COUNT = 92;
+const SUGGESTED_START = "20:00";
+const SUGGESTED_DURATION_MS = 2 * HOUR_MS;
+/** For wall-clock arithmetic: with no clock changes, a slot within a skipped hour keeps its length. */
+const FIXED_OFFSET_ZONE = "UTC";
 
 /** Calendar dates, both inclusive. */
 export type DateRange = { from: string; to: string };
@@ -111,12 +121,31 @@ export function getWeekStart(date: string): string {
   );
 }
 
+/** Returns the defaults of a new slot: it follows `previousSlot`, unless that ends on a later date. */
+export function suggestNextSlot(
+  date: string,
+  previousSlot: SlotDetails | undefined,
+): SlotDetails {
+  const start =
+    previousSlot && previousSlot.start < previousSlot.end
+      ? previousSlot.end
+      : SUGGESTED_START;
+  const startMs = resolveInstant(date, start, FIXED_OFFSET_ZONE).getTime();
+  return {
+    date,
+    start,
+    end: getWallClockTime(startMs + SUGGESTED_DURATION_MS, FIXED_OFFSET_ZONE),
+    role: previousSlot?.role ?? "dj",
+    performerName: "",
+    room: previousSlot?.room ?? "",
+  };
+}
+
 function hasSlotConflict(left: SlotDetails, right: SlotDetails): boolean {
   if (left.room !== right.room && left.performerName !== right.performerName)
     return false;
-  // UTC has no clock changes, so a slot within a skipped hour keeps its length and overlaps its own copy.
-  const leftRange = resolveTimeRange(left, "UTC");
-  const rightRange = resolveTimeRange(right, "UTC");
+  const leftRange = resolveTimeRange(left, FIXED_OFFSET_ZONE);
+  const rightRange = resolveTimeRange(right, FIXED_OFFSET_ZONE);
   return (
     leftRange.startMs < rightRange.endMs && rightRange.startMs < leftRange.endMs
   );

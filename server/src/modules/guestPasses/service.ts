@@ -33,15 +33,15 @@ import {
   type GuestPassRow,
 } from "./repository.ts";
 
-function serializePass(
-  { config }: AppContext,
+export function serializePass(
+  { publicUrl }: { publicUrl: string },
   pass: GuestPassRow,
   venueTime: VenueTime,
 ): GuestPass {
   return {
     ...pass,
     state: getGuestPassState(pass, venueTime),
-    url: config.publicUrl + buildPath(GUEST_PAGE_PATH, pass),
+    url: publicUrl + buildPath(GUEST_PAGE_PATH, pass),
   };
 }
 
@@ -72,7 +72,7 @@ export async function listGuestPasses(
     query,
   );
   return {
-    ...mapPage(page, (pass) => serializePass(context, pass, venueTime)),
+    ...mapPage(page, (pass) => serializePass(context.config, pass, venueTime)),
     allowance: await loadAllowance(context.database, hostId, venueTime),
   };
 }
@@ -107,7 +107,7 @@ export async function createGuestPass(
       createdAt: venueTime.now.toISOString(),
     });
   });
-  return serializePass(context, pass, venueTime);
+  return serializePass(context.config, pass, venueTime);
 }
 
 export function revokeGuestPass(
@@ -123,7 +123,7 @@ export function revokeGuestPass(
     );
     assertNoRefusal(409, validateRevocation(pass, venueTime));
     return serializePass(
-      context,
+      context.config,
       await markPassRevoked(transaction, passId),
       venueTime,
     );
