@@ -1,3 +1,102 @@
-export default function AdminEventsPage(): null {
-  return null;
+import type { VenueEvent } from "@hotcue/core/api/events";
+import { adminOrderEndpoints } from "@hotcue/core/api/orders";
+import { formatRelativeDate } from "@hotcue/core/time/format";
+import { getCalendarDate, getWallClockTime } from "@hotcue/core/time/venueTime";
+import { useState, type ReactElement } from "react";
+import {
+  EVENT_REMOVAL_MESSAGE,
+  eventFormProps,
+} from "@/src/app/(admin)/events/eventResource";
+import EventStatusBadge from "@/src/app/(admin)/events/EventStatusBadge";
+import AdminResourcePage from "@/src/components/AdminResourcePage";
+import Button from "@/src/components/Button";
+import ChipGroup from "@/src/components/ChipGroup";
+import type { Column } from "@/src/components/DataTable/types";
+import EmptyState from "@/src/components/EmptyState";
+import ExportButton from "@/src/components/ExportButton";
+import SearchBar from "@/src/components/SearchBar";
+import { formatPrice } from "@/src/lib/events";
+import { useAppNavigation } from "@/src/lib/navigation";
+import { useProfile } from "@/src/lib/profile";
+import { useVenueTime } from "@/src/lib/useVenueTime";
+
+const PERIOD_OPTIONS = [
+  { value: "upcoming", label: "Upcoming" },
+  { value: "past", label: "Past" },
+] as const;
+
+export default function AdminEventsPage(): ReactElement {
+  const { openScreen } = useAppNavigation();
+  const { currency, timeZone } = useProfile().venue;
+  const venueTime = useVenueTime();
+  const [period, setPeriod] = useState<"upcoming" | "past">("upcoming");
+  const [search, setSearch] = useState("");
+  const columns: Column<VenueEvent>[] = [
+    { title: "Event", flex: 2, renderCell: ({ title }) => title },
+    {
+      title: "Starts",
+      flex: 1.4,
+      renderCell: ({ startsAt }) =>
+        `${formatRelativeDate(getCalendarDate(startsAt, timeZone), venueTime)}, ${getWallClockTime(startsAt, timeZone)}`,
+    },
+    {
+      title: "Price",
+      flex: 0.8,
+      renderCell: ({ priceCents }) => formatPrice(priceCents, currency),
+    },
+    {
+      title: "Tickets",
+      flex: 0.9,
+      renderCell: ({ sold, capacity }) => `${sold} of ${capacity}`,
+    },
+    {
+      title: "Status",
+      renderCell: (event) => <EventStatusBadge event={event} />,
+    },
+  ];
+
+  return (
+    <AdminResourcePage
+      {...eventFormProps}
+      title="Events and sales"
+      columns={columns}
+      filters={{ period, search: search || undefined }}
+      getItemName={({ title }) => title}
+      actions={
+        <ExportButton
+          endpoint={adminOrderEndpoints.export}
+          input={{ query: {} }}
+          fileName="orders"
+        />
+      }
+      renderActions={({ id, title }) => (
+        <Button
+          label="Manage"
+          accessibilityLabel={`Manage ${title}`}
+          variant="link"
+          onPress={() => openScreen("AdminEventDetail", { eventId: id })}
+        />
+      )}
+      removalMessage={EVENT_REMOVAL_MESSAGE}
+      empty={
+        <EmptyState
+          icon={search ? "search" : "music"}
+          title={search ? `No ${period} events match` : `No ${period} events`}
+          message={
+            search
+              ? "Check the spelling or try a shorter search."
+              : "Add an event and it goes on sale at once."
+          }
+        />
+      }
+    >
+      <SearchBar placeholder="Search events" onSearch={setSearch} />
+      <ChipGroup
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={setPeriod}
+      />
+    </AdminResourcePage>
+  );
 }

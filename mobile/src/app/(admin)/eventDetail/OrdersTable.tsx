@@ -1,0 +1,151 @@
+import {
+  adminOrderEndpoints,
+  type AdminOrder,
+  type OrderFilter,
+} from "@hotcue/core/api/orders";
+import { ORDER_STATE_LABELS, REFUND_STATE_LABELS } from "@hotcue/core/labels";
+import { formatDateTime } from "@hotcue/core/time/format";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import RefundDialog from "@/src/app/(admin)/eventDetail/RefundDialog";
+import { SALES_POLLING } from "@/src/app/(admin)/eventDetail/salesPolling";
+import AppText from "@/src/components/AppText";
+import Badge from "@/src/components/Badge";
+import Button from "@/src/components/Button";
+import DataTable from "@/src/components/DataTable";
+import type { Column } from "@/src/components/DataTable/types";
+import QueryState from "@/src/components/QueryState";
+import Row from "@/src/components/Row";
+import {
+  ORDER_STATE_TONES,
+  REFUND_STATE_TONES,
+} from "@/src/constants/statusTones";
+import { usePagedQuery } from "@/src/lib/api/paging";
+import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
+import { formatPrice } from "@/src/lib/events";
+import { useProfile } from "@/src/lib/profile";
+
+type Props = { label: string; filter: OrderFilter; empty: ReactElement };
+
+function renderBuyer({ buyerName, buyerEmail }: AdminOrder): ReactElement {
+  return (
+    <View>
+      <AppText variant="bodyStrong">{buyerName}</AppText>
+      {buyerEmail !== null && buyerEmail !== buyerName && (
+        <AppText variant="secondary">{buyerEmail}</AppText>
+      )}
+    </View>
+  );
+}
+
+function renderStatus({
+  state,
+  amountCents,
+  refundState,
+  refundFailureMessage,
+}: AdminOrder): ReactElement {
+  if (refundState === null)
+    return (
+      <Badge
+        label={
+          state === "paid" && amountCents === 0
+            ? "Issued"
+            : ORDER_STATE_LABELS[state]
+        }
+        tone={ORDER_STATE_TONES[state]}
+      />
+    );
+  return (
+    <Row gap="xs" isWrapping>
+      <Badge
+        label={REFUND_STATE_LABELS[refundState]}
+        tone={REFUND_STATE_TONES[refundState]}
+      />
+      {refundFailureMessage !== null && (
+        <AppText variant="secondary">{refundFailureMessage}</AppText>
+      )}
+    </Row>
+  );
+}
+
+export default function OrdersTable({
+  label,
+  filter,
+  empty,
+}: Props): ReactElement {
+  const { timeZone } = useProfile().venue;
+  const { query, pager } = usePagedQuery(
+    adminOrderEndpoints.list,
+    { query: filter },
+    SALES_POLLING,
+  );
+  const retryMutation = useEndpointMutation(adminOrderEndpoints.refund, {
+    successMessage: "Trying the refund again",
+  });
+  const [orderToRefund, setOrderToRefund] = useState<AdminOrder>();
+  const columns: Column<AdminOrder>[] = [
+    { title: "Buyer", flex: 2.4, renderCell: renderBuyer },
+    { title: "Tickets", flex: 0.6, renderCell: ({ quantity }) => quantity },
+    {
+      title: "Amount",
+      flex: 0.9,
+      renderCell: (order) =>
+        order.isComplimentary
+          ? "Guest list"
+          : formatPrice(order.amountCents, order.currency),
+    },
+    {
+      title: "Ordered",
+      flex: 1.4,
+      renderCell: ({ createdAt }) => formatDateTime(createdAt, timeZone),
+    },
+    { title: "Status", flex: 1.8, renderCell: renderStatus },
+  ];
+
+  function renderActions(order: AdminOrder): ReactElement | null {
+    if (order.refundState === "failed")
+      return (
+        <Button
+          label="Retry"
+          accessibilityLabel={`Retry the refund to ${order.buyerName}`}
+          variant="link"
+          onPress={() =>
+            retryMutation.mutateAsync({ params: { id: order.id } })
+          }
+        />
+      );
+    if (order.state !== "paid") return null;
+    const actionLabel = order.amountCents > 0 ? "Refund" : "Revoke";
+    return (
+      <Button
+        label={actionLabel}
+        accessibilityLabel={`${actionLabel} the order of ${order.buyerName}`}
+        variant="link"
+        onPress={() => setOrderToRefund(order)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryState query={query}>
+        {({ items }) => (
+          <DataTable
+            label={label}
+            items={items}
+            columns={columns}
+            renderActions={renderActions}
+            pager={pager}
+            empty={empty}
+          />
+        )}
+      </QueryState>
+      {orderToRefund && (
+        <RefundDialog
+          order={orderToRefund}
+          onClose={() => setOrderToRefund(undefined)}
+        />
+      )}
+    </>
+  );
+}
