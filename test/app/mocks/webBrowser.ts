@@ -1,5 +1,10 @@
 import { device } from "../support/device.ts";
 
+export const WebBrowserResultType = {
+  CANCEL: "cancel",
+  DISMISS: "dismiss",
+} as const;
+
 type WebBrowserResult =
   { type: "cancel" | "dismiss" } | { type: "success"; url: string };
 
@@ -12,17 +17,8 @@ export function openAuthSessionAsync(url: string) {
   });
 }
 
-/** Resolves on close on iOS and at once on Android, like the native module. */
-export async function openBrowserAsync(url: string) {
-  const session = openAuthSessionAsync(url);
-  return process.env.EXPO_OS === "android" ? { type: "opened" } : session;
-}
-
-/** Closes the in-app browser as the user does, or with `{ type: "success", url }` as a redirect to the app does. */
+/** Settles the session: "cancel" when closed on iOS, "dismiss" when the app becomes active on Android, "success" on a redirect. */
 export function closeWebBrowser(result: WebBrowserResult = { type: "cancel" }) {
   device.webBrowserUrl = null;
   resolveSession?.(result);
 }
-
-export const dismissAuthSession = () => closeWebBrowser({ type: "dismiss" });
-export const dismissBrowser = async () => dismissAuthSession();

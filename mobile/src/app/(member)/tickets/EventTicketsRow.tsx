@@ -1,0 +1,61 @@
+import type { Ticket } from "@hotcue/core/api/tickets";
+import { formatCount } from "@hotcue/core/labels";
+import { isTicketUsable } from "@hotcue/core/rules/tickets";
+import { formatDateTime } from "@hotcue/core/time/format";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import AppText from "@/src/components/AppText";
+import EventArtwork from "@/src/components/EventArtwork";
+import Row from "@/src/components/Row";
+import TicketBadge from "@/src/components/TicketBadge";
+import { PRESSED_OPACITY, radii } from "@/src/constants/layout";
+import { useAppNavigation } from "@/src/lib/navigation";
+import { useVenueTime } from "@/src/lib/useVenueTime";
+
+type Props = {
+  /** Represents its event: a usable ticket, if the event has one. */
+  ticket: Ticket;
+  ticketCount: number;
+};
+
+export default function EventTicketsRow({
+  ticket,
+  ticketCount,
+}: Props): ReactElement {
+  const { openScreen } = useAppNavigation();
+  const { now, timeZone } = useVenueTime();
+  const { event } = ticket;
+  const isUsable = isTicketUsable(ticket, now);
+  return (
+    <Pressable
+      role="button"
+      onPress={() => openScreen("Tickets", { eventId: event.id })}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <Row gap="md">
+        <EventArtwork
+          event={event}
+          isMuted={!isUsable}
+          style={styles.thumbnail}
+        />
+        <View style={styles.text}>
+          <AppText
+            variant="rowTitle"
+            color={isUsable ? "text" : "textSecondary"}
+            numberOfLines={2}
+          >
+            {event.title}
+          </AppText>
+          <AppText variant="secondary">{`${formatDateTime(event.startsAt, timeZone)} · ${formatCount(ticketCount, "ticket")}`}</AppText>
+        </View>
+        <TicketBadge ticket={ticket} now={now} />
+      </Row>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  thumbnail: { borderRadius: radii.md, height: 48, width: 48 },
+  text: { flex: 1 },
+});
