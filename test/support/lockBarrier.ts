@@ -1,0 +1,62 @@
+import {
+  connectDatabase,
+  runInTransaction,
+  type Transaction,
+} from "@hotcue/server/db/database";
+import { sql } from "drizzle-orm";
+import { expect } from "vitest";
+import type { TestServer } from "./testServer.ts";
+
+type BarrierOptions<Responses> = {
+  acquireLocks: (transaction: Transaction) => PromiseLike<unknown>;
+  startRequests: () => Promise<Responses>;
+  blockedCount: number;
+  whileBlocked?: (transaction: Transaction) => PromiseLike<unknown>;
+};
+
+async function waitForBlockedSessions(
+  transaction: Transaction,
+  expectedCount: number,
+) {
+  async function countBlockedSessions() {
+    await transaction.execute(sql`select pg_stat_clear_snapshot()`);
+    const { rowCount } = await transaction.execute(
+      sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    return rowCount;
+  }
+  await expect
+    .poll(countBlockedSessions, { interval: 10, timeout: 15_000 })
+    .toBeGreaterThanOrEqual(expectedCount);
+}
+
+/**
+ * Holds the locks that `acquireLocks` takes until `blockedCount` sessions started by `startRequests` wait,
+ * runs `whileBlocked`, commits and returns the responses.
+ */
+export async function runBehindLock<Responses>(
+  server: TestServer,
+  {
+    acquireLocks,
+    startRequests,
+    blockedCount,
+    whileBlocked,
+  }: BarrierOptions<Responses>,
+) {
+  const database = connectDatabase(
+    server.context.config.databaseUrl,
+    server.context.logger,
+  );
+  let responses: Promise<Responses>;
+  try {
+    await runInTransaction(database, async (transaction) => {
+      await acquireLocks(transaction);
+      responses = startRequests();
+      await waitForBlockedSessions(transaction, blockedCount);
+      await whileBlocked?.(transaction);
+    });
+  } finally {
+    await database.$client.end();
+  }
+  return responses;
+}
