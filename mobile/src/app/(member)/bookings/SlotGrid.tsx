@@ -1,0 +1,106 @@
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import AppText from "@/src/components/AppText";
+import { colors, type ColorName } from "@/src/constants/colors";
+import {
+  MIN_TARGET_SIZE,
+  PRESSED_OPACITY,
+  radii,
+} from "@/src/constants/layout";
+import { useLayout } from "@/src/lib/useLayout";
+
+const CELL_PADDING = 3;
+
+export type Slot = {
+  startsAt: string;
+  label: string;
+  /** Read by screen readers after the time; null for a free slot. */
+  occupancy: "taken" | "closed" | "yours" | null;
+  /** True for every slot that the chosen start and length cover. */
+  isSelected: boolean;
+};
+
+type Appearance = { fill: ColorName; border: ColorName; text: ColorName };
+
+function getAppearance({ occupancy, isSelected }: Slot): Appearance {
+  if (isSelected)
+    return occupancy
+      ? { fill: "dangerSoft", border: "danger", text: "danger" }
+      : { fill: "action", border: "action", text: "textInverse" };
+  if (occupancy === "yours")
+    return { fill: "brandSoft", border: "brandBright", text: "text" };
+  return occupancy
+    ? { fill: "surfaceMuted", border: "border", text: "textSecondary" }
+    : { fill: "surface", border: "border", text: "text" };
+}
+
+type Props = {
+  slots: readonly Slot[];
+  /** The chosen start. */
+  value: string | undefined;
+  onChange: (startsAt: string) => void;
+};
+
+/** Occupied slots stay pressable, so that choosing one shows why it is refused. */
+export default function SlotGrid({
+  slots,
+  value,
+  onChange,
+}: Props): ReactElement {
+  const columnCount = useLayout().isCompact ? 4 : 8;
+  return (
+    <View role="radiogroup" aria-label="Start time" style={styles.grid}>
+      {slots.map((slot) => {
+        const { startsAt, label, occupancy } = slot;
+        const { fill, border, text } = getAppearance(slot);
+        const isOwn = occupancy === "yours";
+        return (
+          <View
+            key={startsAt}
+            style={[styles.cell, { width: `${100 / columnCount}%` }]}
+          >
+            <Pressable
+              role="radio"
+              aria-label={occupancy ? `${label}, ${occupancy}` : label}
+              aria-checked={startsAt === value}
+              onPress={() => onChange(startsAt)}
+              style={({ pressed }) => [
+                styles.slot,
+                { backgroundColor: colors[fill], borderColor: colors[border] },
+                pressed && styles.pressed,
+              ]}
+            >
+              <AppText
+                variant="label"
+                color={text}
+                align="center"
+                style={occupancy && !isOwn && styles.unavailable}
+              >
+                {label}
+              </AppText>
+              {isOwn && (
+                <AppText variant="badge" color={text} align="center">
+                  Yours
+                </AppText>
+              )}
+            </Pressable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  slot: {
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    flexGrow: 1,
+    justifyContent: "center",
+    minHeight: MIN_TARGET_SIZE,
+  },
+  unavailable: { fontWeight: "400", textDecorationLine: "line-through" },
+  pressed: { opacity: PRESSED_OPACITY },
+});
