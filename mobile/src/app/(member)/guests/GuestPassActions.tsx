@@ -1,9 +1,9 @@
 import type { GuestPass } from "@hotcue/core/api/guestPasses";
 import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import Button from "@/src/components/Button";
-import ButtonRow from "@/src/components/ButtonRow";
+import Row from "@/src/components/Row";
 import { spacing } from "@/src/constants/layout";
 import { copyGuestPassLink, shareGuestPass } from "@/src/lib/guestPasses";
 import { useProfile } from "@/src/lib/profile";
@@ -16,45 +16,54 @@ export default function GuestPassActions({
 }: Props): ReactElement {
   const { venue } = useProfile();
 
-  function createLabels(label: string): {
+  function getButtonProps(label: string): {
     label: string;
     accessibilityLabel: string;
+    style: ViewStyle;
   } {
-    return { label, accessibilityLabel: `${label} for ${pass.guestName}` };
+    return {
+      label,
+      accessibilityLabel: `${label} for ${pass.guestName}`,
+      style: styles.button,
+    };
   }
 
   return (
     <View style={styles.actions}>
-      <ButtonRow>
+      <Row style={styles.row}>
         <Button
-          {...createLabels("Share link")}
+          {...getButtonProps("Share link")}
           icon="share-2"
           variant="secondary"
           onPress={() => shareGuestPass(pass, venue.name)}
         />
         <Button
-          {...createLabels("Revoke")}
+          {...getButtonProps("Revoke")}
           variant="dangerOutline"
           isOnlineOnly
           onPress={onRevoke}
         />
-      </ButtonRow>
-      <ButtonRow>
+      </Row>
+      <Row style={styles.row}>
         <Button
-          {...createLabels("Copy link")}
+          {...getButtonProps("Copy link")}
           icon="copy"
           variant="link"
           onPress={() => copyGuestPassLink(pass)}
         />
         <Button
-          {...createLabels("Open pass")}
+          {...getButtonProps("Open pass")}
           icon="external-link"
           variant="link"
           onPress={() => openURL(pass.url)}
         />
-      </ButtonRow>
+      </Row>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: spacing.lg } });
+const styles = StyleSheet.create({
+  actions: { gap: spacing.lg },
+  row: { alignItems: "stretch" },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
+});

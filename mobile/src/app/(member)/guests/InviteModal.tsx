@@ -52,7 +52,6 @@ export default function InviteModal({ onClose }: Props): ReactElement {
         name="note"
         label="Note (optional)"
         hint="Your guest never sees this."
-        multiline
       />
     </FormModal>
   );
