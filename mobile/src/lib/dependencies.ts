@@ -1,3 +1,5 @@
+import type { PushService } from "@/src/lib/device/pushService";
+
 /** What only an entry point can supply. */
 export type AppDependencies = {
   /** The API's base address, such as "https://members.example.com". */
@@ -6,6 +8,8 @@ export type AppDependencies = {
   reportError?: (error: Error) => void;
   /** Prepares the QR decoder on platforms whose camera has none. */
   loadQrDecoder?: () => Promise<void>;
+  /** Absent in the browser. */
+  pushService?: PushService;
 };
 
 let currentDependencies: AppDependencies | undefined;
