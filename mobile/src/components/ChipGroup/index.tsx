@@ -1,5 +1,10 @@
-import type { ReactElement } from "react";
-import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { useRef, type ReactElement } from "react";
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  type LayoutChangeEvent,
+} from "react-native";
 import AppText from "@/src/components/AppText";
 import Row from "@/src/components/Row";
 import { colors } from "@/src/constants/colors";
@@ -11,6 +16,9 @@ import {
 } from "@/src/constants/layout";
 import type { Option } from "@/src/lib/options";
 import { useLayout } from "@/src/lib/useLayout";
+
+/** How much of the preceding chips stays visible when the initial selection is scrolled into view. */
+const SCROLL_MARGIN = 160;
 
 type Props<Value> = {
   /** Names the group for screen readers. */
@@ -25,6 +33,15 @@ export default function ChipGroup<
   Value extends string | number | null | undefined,
 >({ label, options, value, onChange }: Props<Value>): ReactElement {
   const { isCompact } = useLayout();
+  const scrollerRef = useRef<ScrollView>(null);
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollerRef.current?.scrollTo({
+      x: Math.max(0, layout.x - SCROLL_MARGIN),
+      animated: false,
+    });
+  }
+
   const chips = (
     <Row role="radiogroup" aria-label={label} isWrapping={!isCompact}>
       {options.map((option) => (
@@ -32,6 +49,9 @@ export default function ChipGroup<
           key={String(option.value)}
           role="radio"
           aria-checked={option.value === value}
+          onLayout={(event) => {
+            if (option.value === value) revealChip(event);
+          }}
           onPress={() => onChange(option.value)}
           style={({ pressed }) => [
             styles.chip,

@@ -15,24 +15,31 @@ type Props<Item> = TableProps<Item> & {
   /** Shown when there are no items. */
   empty: ReactElement;
   pager?: Pager;
+  /** The number of rows on all pages, if known. */
+  totalRowCount?: number;
 };
 
 /** A table that stacks into one card per row on a phone. */
 export default function DataTable<Item extends { id: string }>({
   empty,
   pager,
+  totalRowCount,
   ...tableProps
 }: Props<Item>): ReactElement {
   const { isCompact } = useLayout();
   const rowCount = tableProps.items.length;
   if (rowCount === 0) return empty;
 
+  const totalText =
+    totalRowCount === undefined
+      ? ""
+      : ` of ${totalRowCount.toLocaleString("en-US")}`;
   const pagerRow = pager && (pager.showPreviousPage ?? pager.showNextPage) && (
     <Row>
       <AppText
         variant="secondary"
         style={styles.range}
-      >{`${pager.rowOffset + 1} – ${pager.rowOffset + rowCount}`}</AppText>
+      >{`${pager.rowOffset + 1} – ${pager.rowOffset + rowCount}${totalText}`}</AppText>
       <Button
         label="Previous"
         variant="secondary"

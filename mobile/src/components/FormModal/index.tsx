@@ -12,6 +12,7 @@ type Props<Values extends FieldValues, Output> = {
   title: string;
   form: Form<Values, Output>;
   submitLabel?: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   /** The modal closes when this resolves. A rejection is shown by its field or in the footer, and the input stays. */
   onSubmit: (values: Output) => unknown;
@@ -23,6 +24,7 @@ export default function FormModal<Values extends FieldValues, Output>({
   title,
   form,
   submitLabel = "Save",
+  cancelLabel = "Cancel",
   isDestructive = false,
   onSubmit,
   onClose,
@@ -67,7 +69,11 @@ export default function FormModal<Values extends FieldValues, Output>({
     <>
       <Notice tone="danger" message={errorMessage ?? fieldErrorSummary} />
       <ButtonRow>
-        <Button label="Cancel" variant="secondary" onPress={requestClose} />
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          onPress={requestClose}
+        />
         <Button
           label={submitLabel}
           variant={isDestructive ? "danger" : "primary"}

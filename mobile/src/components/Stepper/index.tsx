@@ -13,6 +13,8 @@ type Props = {
   step?: number;
   onChange: (value: number) => void;
   formatValue?: (value: number) => string;
+  /** Reserves room for the widest value, so that the buttons do not move. */
+  valueWidth?: number;
 };
 
 export default function Stepper({
@@ -23,6 +25,7 @@ export default function Stepper({
   step = 1,
   onChange,
   formatValue = String,
+  valueWidth = 32,
 }: Props): ReactElement {
   return (
     <Row>
@@ -38,7 +41,7 @@ export default function Stepper({
         variant="rowTitle"
         align="center"
         aria-live="polite"
-        style={styles.value}
+        style={[styles.value, { minWidth: valueWidth }]}
       >
         {formatValue(value)}
       </AppText>
@@ -55,5 +58,5 @@ export default function Stepper({
 }
 
 const styles = StyleSheet.create({
-  value: { fontVariant: ["tabular-nums"], minWidth: 32 },
+  value: { fontVariant: ["tabular-nums"] },
 });
