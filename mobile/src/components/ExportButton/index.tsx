@@ -13,6 +13,7 @@ type Props<E extends CsvEndpoint> = {
   input: EndpointInput<E>;
   /** "members" gives "members-2027-01-09.csv". */
   fileName: string;
+  label?: string;
 };
 
 /** Downloads a CSV export in the browser and shares it on a phone. */
@@ -20,11 +21,12 @@ export default function ExportButton<E extends CsvEndpoint>({
   endpoint,
   input,
   fileName,
+  label = "Export",
 }: Props<E>): ReactElement {
   const today = getToday(useVenueTime());
   return (
     <Button
-      label="Export"
+      label={label}
       icon="download"
       variant="secondary"
       onPress={() =>
