@@ -41,6 +41,11 @@ export const unlockLogs = pgTable(
   (table) => [
     index().on(table.at, table.id),
     index().on(table.userId, table.at, table.id),
+    index().on(table.doorId, table.at, table.id),
+    index().on(table.result, table.at, table.id),
+    index()
+      .on(table.doorId, table.result, table.at, table.id)
+      .where(sql`result <> 'ok'`),
     uniqueIndex()
       .on(table.userId, table.doorId)
       .where(sql`is_pending`),
