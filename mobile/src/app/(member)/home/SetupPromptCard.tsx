@@ -1,3 +1,9 @@
-export default function SetupPromptCard(): null {
-  return null;
+import { hasRole } from "@hotcue/core/rules/membership";
+import type { ReactElement } from "react";
+import SetupChecklist from "@/src/components/SetupChecklist";
+import { useProfile } from "@/src/lib/profile";
+
+export default function SetupPromptCard(): ReactElement | null {
+  const { user } = useProfile();
+  return hasRole(user, "admin") ? <SetupChecklist /> : null;
 }

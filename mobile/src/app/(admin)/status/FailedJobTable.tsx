@@ -1,0 +1,90 @@
+import { statusEndpoints, type FailedJob } from "@hotcue/core/api/status";
+import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
+import { useState, type ReactElement } from "react";
+import Button from "@/src/components/Button";
+import ConfirmDialog from "@/src/components/ConfirmDialog";
+import DataTable from "@/src/components/DataTable";
+import type { Column } from "@/src/components/DataTable/types";
+import EmptyState from "@/src/components/EmptyState";
+import IconButton from "@/src/components/IconButton";
+import QueryState from "@/src/components/QueryState";
+import { usePagedQuery } from "@/src/lib/api/paging";
+import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
+import { useVenueTime } from "@/src/lib/useVenueTime";
+
+type Props = { pollIntervalMs: number };
+
+export default function FailedJobTable({
+  pollIntervalMs,
+}: Props): ReactElement {
+  const venueTime = useVenueTime();
+  const [jobToDismiss, setJobToDismiss] = useState<FailedJob | null>(null);
+  const { query, pager } = usePagedQuery(
+    statusEndpoints.listFailedJobs,
+    { query: {} },
+    { refetchInterval: pollIntervalMs },
+  );
+  const retryMutation = useEndpointMutation(statusEndpoints.retryJob, {
+    successMessage: "Trying it again",
+  });
+  const dismissMutation = useEndpointMutation(statusEndpoints.dismissJob, {
+    successMessage: "Job dismissed",
+  });
+  const columns: Column<FailedJob>[] = [
+    { title: "Failed job", flex: 1.5, renderCell: (job) => job.label },
+    {
+      title: "When",
+      renderCell: (job) => formatRelativeDateTime(job.failedAt, venueTime),
+    },
+    { title: "Cause", flex: 2.5, renderCell: (job) => job.failureMessage },
+  ];
+
+  function renderActions(job: FailedJob): ReactElement {
+    return (
+      <>
+        <Button
+          label="Retry"
+          accessibilityLabel={`Retry ${job.label}`}
+          variant="secondary"
+          isOnlineOnly
+          onPress={() => retryMutation.mutateAsync({ params: { id: job.id } })}
+        />
+        <IconButton
+          icon="trash-2"
+          label={`Dismiss ${job.label}`}
+          color="danger"
+          onPress={() => setJobToDismiss(job)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <QueryState query={query}>
+        {({ items }) => (
+          <DataTable
+            label="Failed jobs"
+            items={items}
+            columns={columns}
+            renderActions={renderActions}
+            pager={pager}
+            empty={<EmptyState icon="check-circle" title="All cleared" />}
+          />
+        )}
+      </QueryState>
+      {jobToDismiss && (
+        <ConfirmDialog
+          title="Dismiss this job?"
+          message={`“${jobToDismiss.label}” leaves this list and is not tried again.`}
+          confirmLabel="Dismiss"
+          isDestructive
+          onConfirm={() =>
+            dismissMutation.mutateAsync({ params: { id: jobToDismiss.id } })
+          }
+          onClose={() => setJobToDismiss(null)}
+        />
+      )}
+    </>
+  );
+}
