@@ -258,6 +258,9 @@ CREATE UNIQUE INDEX "bookings_user_id_idempotency_key_index" ON "bookings" USING
 CREATE UNIQUE INDEX "studio_closures_studio_id_ends_at_starts_at_index" ON "studio_closures" USING btree ("studio_id","ends_at","starts_at");--> statement-breakpoint
 CREATE INDEX "unlock_logs_at_id_index" ON "unlock_logs" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "unlock_logs_user_id_at_id_index" ON "unlock_logs" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "unlock_logs_door_id_at_id_index" ON "unlock_logs" USING btree ("door_id","at","id");--> statement-breakpoint
+CREATE INDEX "unlock_logs_result_at_id_index" ON "unlock_logs" USING btree ("result","at","id");--> statement-breakpoint
+CREATE INDEX "unlock_logs_door_id_result_at_id_index" ON "unlock_logs" USING btree ("door_id","result","at","id") WHERE result <> 'ok';--> statement-breakpoint
 CREATE UNIQUE INDEX "unlock_logs_user_id_door_id_index" ON "unlock_logs" USING btree ("user_id","door_id") WHERE is_pending;--> statement-breakpoint
 CREATE INDEX "guest_passes_host_id_created_at_index" ON "guest_passes" USING btree ("host_id","created_at");--> statement-breakpoint
 CREATE INDEX "guest_passes_host_id_visit_date_created_at_id_index" ON "guest_passes" USING btree ("host_id","visit_date","created_at","id");--> statement-breakpoint
