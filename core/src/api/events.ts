@@ -22,7 +22,7 @@ export const eventInputSchema = z.object({
   endsAt: instantSchema,
   // The maximum keeps the amount of a 10-ticket order within a 32-bit integer.
   priceCents: z
-    .int("Enter a price, or 0 for a free event.")
+    .int("Enter a price such as 15 or 12.50, or 0 for a free event.")
     .min(0, "The price can't be negative.")
     .max(100_000_000, "That price is too high."),
   capacity: createIntegerSchema("Capacity", 1, 1_000_000),

@@ -64,6 +64,7 @@ test("signing out ends one session and removes only that device's push token", a
   const phone = await createTestMember(server);
   const browser = await createSecondDevice(server, phone);
   await server.sendRequest(phone, "PATCH /me", { pushToken: "device-1" });
+  await server.sendRequest(browser, "PATCH /me", { pushToken: null });
 
   expect(
     (await server.sendRequest(browser, "DELETE /auth/session")).statusCode,

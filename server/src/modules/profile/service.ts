@@ -39,13 +39,17 @@ export async function updateProfile(
       await lockUser(transaction, caller.id),
       "account",
     );
+    // A device can remove only the token that it registered.
+    const isTokenChanged =
+      Boolean(pushToken) ||
+      (pushToken === null && user.pushSessionId === caller.sessionId);
     await updateUserRow(transaction, user.id, {
       displayName,
       notificationSettings: {
         ...user.notificationSettings,
         ...notificationSettings,
       },
-      ...(pushToken !== undefined && {
+      ...(isTokenChanged && {
         pushToken,
         pushSessionId: pushToken && caller.sessionId,
       }),
