@@ -20,7 +20,13 @@ export type PushService = {
 export function startPushService(): PushService {
   // Without a handler, a notification that arrives while the app is open is dropped.
   setNotificationHandler({
-    handleNotification: () => Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
   });
   return {
     async getPermission() {
@@ -30,7 +36,10 @@ export function startPushService(): PushService {
     },
     async requestPermission() {
       // Android 13 shows the prompt only once a channel exists; iOS ignores the call.
-      await setNotificationChannelAsync("default", { name: "Reminders and arrivals", importance: AndroidImportance.HIGH });
+      await setNotificationChannelAsync("default", {
+        name: "Reminders and arrivals",
+        importance: AndroidImportance.HIGH,
+      });
       await requestPermissionsAsync();
     },
     getToken: async () => String((await getDevicePushTokenAsync()).data),
