@@ -46,6 +46,10 @@ export const scanLogs = pgTable(
     index().on(table.at, table.id),
     index().on(table.userId, table.at, table.id),
     index().on(table.staffId, table.at, table.id),
+    index().on(table.kind, table.at, table.id),
+    index()
+      .on(table.result, table.at, table.id)
+      .where(sql`result <> 'ok'`),
     index("scan_logs_refusal_index")
       .on(table.at, table.id)
       .where(sql`result <> 'ok'`),

@@ -13,6 +13,7 @@ import {
 import type { AppContext } from "../../context.ts";
 import { runInTransaction } from "../../db/database.ts";
 import { computeHmac } from "../../secrets.ts";
+import { enqueueGuestArrival } from "../notifications/guestArrival.ts";
 import { findUserWithTier } from "../users/repository.ts";
 import {
   createScanLog,
@@ -92,6 +93,10 @@ export function checkInGuest(
     const isReplay = response.id !== log.id;
     if (log.result === "ok" && !isReplay) {
       await markPassCheckedIn(transaction, pass.id, log);
+      await enqueueGuestArrival(context, transaction, {
+        guestPassId: pass.id,
+        hostId: pass.host.id,
+      });
     }
     return response;
   });
