@@ -4,7 +4,7 @@ import { device } from "../support/device.ts";
 export const setAudioModeAsync = jest.fn(async () => undefined);
 
 /** Like the native player, this one stays at the end of the sound until `seekTo` is called. */
-export function createAudioPlayer(fileName: string) {
+function createAudioPlayer(fileName: string) {
   let positionSeconds = 0;
   return {
     play() {
@@ -14,8 +14,6 @@ export function createAudioPlayer(fileName: string) {
     async seekTo(seconds: number) {
       positionSeconds = seconds;
     },
-    pause: jest.fn(),
-    remove: jest.fn(),
   };
 }
 

@@ -1,30 +1,23 @@
 import { act, screen } from "@testing-library/react-native";
 import { createPermissionHook } from "expo";
-import { useEffect, useImperativeHandle, useState } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { getPermission, requestPermission } from "../support/device.ts";
 
 const CAMERA_TEST_ID = "camera";
+
+/** Each value that `isRunning` has had since the camera was mounted. */
+export const cameraRunningHistory: boolean[] = [];
 
 export const useCameraPermissions = createPermissionHook({
   getMethod: () => getPermission("camera"),
   requestMethod: () => requestPermission("camera"),
 });
 
-export function CameraView({ ref, onCameraReady, active = true, ...props }) {
-  const [isPreviewPaused, setIsPreviewPaused] = useState(false);
-  useImperativeHandle(ref, () => ({
-    pausePreview: async () => setIsPreviewPaused(true),
-    resumePreview: async () => setIsPreviewPaused(false),
-  }));
-  useEffect(() => void onCameraReady?.(), []);
-  return (
-    <View
-      {...props}
-      testID={CAMERA_TEST_ID}
-      isRunning={active && !isPreviewPaused}
-    />
-  );
+export function CameraView({ active = true, ...props }) {
+  useEffect(() => void cameraRunningHistory.splice(0), []);
+  useEffect(() => void cameraRunningHistory.push(active), [active]);
+  return <View {...props} testID={CAMERA_TEST_ID} isRunning={active} />;
 }
 
 /** Returns the props of the mounted `CameraView`, and `isRunning`. */
@@ -37,5 +30,5 @@ export async function findCameraProps() {
 /** Delivers one camera frame that holds a QR code of `text`. A paused camera ignores it. */
 export async function showCodeToCamera(text: string) {
   const { isRunning, onBarcodeScanned } = await findCameraProps();
-  if (isRunning) act(() => void onBarcodeScanned?.({ type: "qr", data: text }));
+  if (isRunning) act(() => void onBarcodeScanned({ type: "qr", data: text }));
 }

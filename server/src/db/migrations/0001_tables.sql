@@ -270,6 +270,8 @@ CREATE INDEX "enqueued_reminders_subject_time_index" ON "enqueued_reminders" USI
 CREATE INDEX "scan_logs_at_id_index" ON "scan_logs" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "scan_logs_user_id_at_id_index" ON "scan_logs" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "scan_logs_staff_id_at_id_index" ON "scan_logs" USING btree ("staff_id","at","id");--> statement-breakpoint
+CREATE INDEX "scan_logs_kind_at_id_index" ON "scan_logs" USING btree ("kind","at","id");--> statement-breakpoint
+CREATE INDEX "scan_logs_result_at_id_index" ON "scan_logs" USING btree ("result","at","id") WHERE result <> 'ok';--> statement-breakpoint
 CREATE INDEX "scan_logs_refusal_index" ON "scan_logs" USING btree ("at","id") WHERE result <> 'ok';--> statement-breakpoint
 CREATE INDEX "scan_logs_method_at_id_index" ON "scan_logs" USING btree ("method","at","id") WHERE method <> 'scan';--> statement-breakpoint
 CREATE UNIQUE INDEX "scan_logs_staff_id_idempotency_key_index" ON "scan_logs" USING btree ("staff_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint

@@ -1,0 +1,45 @@
+import type { LookUpEntry } from "@hotcue/core/api/checkIn";
+import { SCAN_KIND_LABELS } from "@hotcue/core/labels";
+import { getScanLabel, isEarlyTicket } from "@hotcue/core/rules/scan";
+import type { ReactElement } from "react";
+import Badge from "@/src/components/Badge";
+import Button from "@/src/components/Button";
+import ListRow from "@/src/components/ListRow";
+import {
+  describeSubject,
+  formatTicketCounts,
+  SCAN_COLOR_TONES,
+} from "@/src/lib/scanner/scanText";
+
+type Props = { entry: LookUpEntry; onCheckIn: () => void };
+
+export default function LookUpRow({ entry, onCheckIn }: Props): ReactElement {
+  const { kind, displayName, email, ticketCounts, verdict } = entry;
+  const isValid = verdict.result === "ok";
+  const subtitleLines = [
+    email !== displayName && email,
+    describeSubject(entry),
+    ticketCounts?.totalCount && formatTicketCounts(ticketCounts),
+    !isValid && verdict.reason,
+  ];
+  return (
+    <ListRow
+      title={displayName}
+      subtitle={subtitleLines.filter(Boolean).join("\n")}
+    >
+      {isValid || isEarlyTicket({ kind, ...verdict }) ? (
+        <Button
+          label="Check in"
+          accessibilityLabel={`Check in ${displayName}, ${SCAN_KIND_LABELS[kind].toLowerCase()}`}
+          variant={isValid ? "primary" : "secondary"}
+          onPress={onCheckIn}
+        />
+      ) : (
+        <Badge
+          label={getScanLabel(verdict)}
+          tone={SCAN_COLOR_TONES[verdict.color]}
+        />
+      )}
+    </ListRow>
+  );
+}

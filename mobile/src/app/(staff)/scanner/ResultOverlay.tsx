@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import AppText from "@/src/components/AppText";
+import Icon, { type IconName } from "@/src/components/Icon";
+import { colors, tones, type Tone } from "@/src/constants/colors";
+import { PRESSED_OPACITY, spacing } from "@/src/constants/layout";
+import type { TextVariant } from "@/src/constants/typography";
+
+const SHORT_WINDOW_HEIGHT = 720;
+
+type Props = {
+  tone: Tone;
+  icon: IconName;
+  headline: string;
+  /** A line without text is omitted. */
+  lines: { text: string | null; variant: TextVariant }[];
+  onDismiss: () => void;
+  /** A button below the text. */
+  action: ReactNode;
+};
+
+export default function ResultOverlay({
+  tone,
+  icon,
+  headline,
+  lines,
+  onDismiss,
+  action,
+}: Props): ReactElement {
+  const { fill, text: textColor } = tones[tone];
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  return (
+    <View
+      role="alert"
+      aria-label="Scan result"
+      aria-live="assertive"
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors[fill] }]}
+    >
+      <ScrollView contentContainerStyle={styles.scrollContent}>
+        <Pressable
+          role="button"
+          onPress={onDismiss}
+          style={({ pressed }) => [styles.result, pressed && styles.pressed]}
+        >
+          <View style={styles.message}>
+            <Icon
+              name={icon}
+              size={isShortWindow ? 56 : 104}
+              color={textColor}
+            />
+            <AppText
+              variant="hero"
+              color={textColor}
+              align="center"
+              style={!isShortWindow && styles.largeHeadline}
+            >
+              {headline}
+            </AppText>
+            {lines.map(({ text, variant }, index) =>
+              text ? (
+                <AppText
+                  key={index}
+                  variant={variant}
+                  color={textColor}
+                  align="center"
+                >
+                  {text}
+                </AppText>
+              ) : null,
+            )}
+          </View>
+          <AppText variant="secondary" color={textColor} align="center">
+            Tap to continue
+          </AppText>
+        </Pressable>
+      </ScrollView>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  result: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
+  pressed: { opacity: PRESSED_OPACITY },
+  message: {
+    alignItems: "center",
+    flexGrow: 1,
+    gap: spacing.sm,
+    justifyContent: "center",
+  },
+  largeHeadline: { fontSize: 36, lineHeight: 42, marginTop: spacing.xs },
+  action: {
+    alignSelf: "center",
+    maxWidth: 400,
+    padding: spacing.lg,
+    paddingTop: 0,
+    width: "100%",
+  },
+});
