@@ -5,7 +5,7 @@ import {
 } from "@hotcue/core/api/events";
 import { formatCount } from "@hotcue/core/labels";
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import CancelEventDialog from "@/src/app/(admin)/eventDetail/CancelEventDialog";
 import {
   EVENT_REMOVAL_MESSAGE,
