@@ -1,4 +1,5 @@
 import { startCrashReporting } from "@/src/lib/crashReporting";
+import { startPushService } from "@/src/lib/device/pushService";
 import { startApp } from "@/src/startApp";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -8,4 +9,8 @@ if (!apiUrl) {
   );
 }
 
-startApp({ apiUrl, reportError: startCrashReporting() });
+startApp({
+  apiUrl,
+  reportError: startCrashReporting(),
+  pushService: startPushService(),
+});

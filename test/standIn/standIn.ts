@@ -9,6 +9,7 @@ import {
 import { text } from "node:stream/consumers";
 import { createFakeClock } from "@hotcue/dev/fakes/fakeClock";
 import { createFakeLockGateway } from "@hotcue/dev/fakes/fakeLockGateway";
+import { createFakePaymentGateway } from "@hotcue/dev/fakes/fakePaymentGateway";
 import { createRequestSender } from "../support/httpClient.ts";
 import { toInstant } from "../support/venueTime.ts";
 import {
@@ -33,6 +34,7 @@ function createState(url: string) {
     database: new MemoryDatabase(),
     clock: createFakeClock(),
     lockGateway: createFakeLockGateway(),
+    paymentGateway: createFakePaymentGateway({ publicUrl: url }),
     mailer: { messages: [] as Pick<MailMessage, "to" | "subject">[] },
   };
 }

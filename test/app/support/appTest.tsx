@@ -2,6 +2,7 @@ import { act, cleanup, render } from "@testing-library/react-native";
 import axios from "axios";
 import { setTimeout as delay } from "node:timers/promises";
 import { AppState, Linking, type AppStateStatus } from "react-native";
+import { startPushService } from "@/src/lib/device/pushService";
 import { SESSION_TOKEN_KEY } from "@/src/lib/secretStore";
 import { createApp } from "@/src/startApp";
 import { useClockStore } from "@/src/stores/clock";
@@ -75,6 +76,9 @@ export function renderApp(user: { token: string } | null, { path = "/" } = {}) {
   useClockStore.getState().clockOffsetMs = 0;
   if (user) device.secureStore.set(SESSION_TOKEN_KEY, user.token);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`hotcue:/${path}`);
-  const App = createApp({ apiUrl: server.url });
+  const App = createApp({
+    apiUrl: server.url,
+    pushService: startPushService(),
+  });
   unmountApp = render(<App />).unmount;
 }
