@@ -61,6 +61,7 @@ hr {
 }
 .centered {
   text-align: center;
+  text-wrap: balance;
 }
 .secondary {
   color: #64748b;

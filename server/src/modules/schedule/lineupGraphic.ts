@@ -28,12 +28,14 @@ const COLUMN_GAP = 40;
 
 const MAX_SINGLE_COLUMN_ENTRY_COUNT = 8;
 const MAX_ENTRY_COUNT = 24;
-const MAX_NAME_FONT_SIZE = 150;
 /** A word that needs a smaller font than this to fit its column is broken instead. */
 const MIN_UNBROKEN_FONT_SIZE = 40;
 /** A generous average advance of Inter Bold, in em. */
 const GLYPH_WIDTH_EM = 0.68;
 const ROW_HEIGHT_EM = 2.1;
+/** A column is at least this wide, so that a typical name and its details take one line each. */
+const NAME_LINE_WIDTH_EM = 8.5;
+const DETAIL_LINE_WIDTH_EM = 20;
 
 const NAME_COLOR = "#FFFFFF";
 const HEADING_COLOR = "#FFA500";
@@ -70,12 +72,17 @@ function createNameParagraph(text: string, fontSize: number): Paragraph {
 function createSlotParagraphs(
   slot: SlotDetails,
   fontSize: number,
+  columnWidth: number,
 ): Paragraph[] {
   return [
     createNameParagraph(slot.performerName, fontSize),
     {
       text: `${formatSlotSummary(slot)} · ${PERFORMER_ROLE_LABELS[slot.role]}`,
-      fontSize: Math.min(0.75 * fontSize, 16 + 0.16 * fontSize),
+      fontSize: Math.min(
+        0.75 * fontSize,
+        16 + 0.16 * fontSize,
+        columnWidth / DETAIL_LINE_WIDTH_EM,
+      ),
       color: DETAIL_COLOR,
       marginTop: 0.08 * fontSize,
     },
@@ -92,7 +99,7 @@ function estimateNameFontSize(
   const unbrokenFontSize =
     width / (GLYPH_WIDTH_EM * Math.max(...words.map(({ length }) => length)));
   return Math.min(
-    MAX_NAME_FONT_SIZE,
+    width / NAME_LINE_WIDTH_EM,
     height / (ROW_HEIGHT_EM * rowCount),
     Math.max(MIN_UNBROKEN_FONT_SIZE, unbrokenFontSize),
   );
@@ -112,7 +119,7 @@ function renderSlots(slots: SlotDetails[]): Promise<OverlayOptions[]> {
 
   function createColumns(fontSize: number): Paragraph[][] {
     const entries = listedSlots.map((slot) =>
-      createSlotParagraphs(slot, fontSize),
+      createSlotParagraphs(slot, fontSize, columnBox.width),
     );
     if (omittedCount > 0)
       entries.push([createNameParagraph(`+ ${omittedCount} more`, fontSize)]);

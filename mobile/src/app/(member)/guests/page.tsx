@@ -50,8 +50,8 @@ export default function GuestsPage(): ReactElement {
       />
       {passToRevoke && (
         <ConfirmDialog
-          title={`Revoke the pass for ${passToRevoke.guestName}?`}
-          message="Their QR code stops working, and this can't be undone. The pass still counts toward your monthly limit."
+          title="Revoke this pass?"
+          message={`${passToRevoke.guestName} won't get in with it, and this can't be undone. The pass still counts toward your monthly limit.`}
           confirmLabel="Revoke pass"
           cancelLabel="Keep pass"
           isDestructive
