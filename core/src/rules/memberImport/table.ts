@@ -33,7 +33,7 @@ export type MemberTable = {
   dataRows: SheetRow[];
 };
 
-const TOO_MANY_ROWS_REFUSAL: Refusal = {
+export const TOO_MANY_ROWS_REFUSAL: Refusal = {
   code: "too_many_rows",
   message: `That file is over the limit of ${formatCount(MAX_IMPORT_ROW_COUNT, "row")}. Split it and import each part.`,
 };

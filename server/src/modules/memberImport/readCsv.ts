@@ -7,6 +7,7 @@ import {
 import {
   findHeader,
   HEADER_SEARCH_ROW_COUNT,
+  TOO_MANY_ROWS_REFUSAL,
 } from "@hotcue/core/rules/memberImport/table";
 import Papa from "papaparse";
 import { RefusalError } from "../../http/refusal.ts";
@@ -16,7 +17,8 @@ const DELIMITERS = [",", ";", "\t", "|"];
 /** Excel hides this line, so it has no row number. The header identifies the delimiter without it. */
 const SEPARATOR_LINE_PATTERN = /^"?sep=.{1,2}\n/i;
 
-/** The widest sheet that Excel can save. */
+// The size of an Excel sheet. It bounds the time spent on empty rows and cells.
+const MAX_ROW_NUMBER = 1_048_576;
 const MAX_COLUMN_COUNT = 16_384;
 
 type ParsedCsv = { rows: SheetRow[]; malformedRow?: SheetRow };
@@ -49,8 +51,12 @@ function parseRows(
   Papa.parse<string[]>(text.replace(paddedQuotePattern, "$1$2"), {
     delimiter,
     newline: "\n",
+    // Fast mode splits the whole text into lines before the first step.
+    fastMode: false,
     step: ({ data, errors }, parser) => {
       rowNumber += 1;
+      if (rowNumber > MAX_ROW_NUMBER)
+        throw new RefusalError(400, TOO_MANY_ROWS_REFUSAL);
       const row = { rowNumber, cells: data.slice(0, MAX_COLUMN_COUNT) };
       if (errors.length > 0) parsedCsv.malformedRow = row;
       if (hasValue(row)) parsedCsv.rows.push(row);
@@ -73,7 +79,8 @@ function selectDelimiter(text: string): string {
 
 /** Returns the rows that have a value. It stops once there are provably more than the import allows. */
 export function readCsv(data: Buffer): SheetRow[] {
-  const text = `${decodeText(data)}\n`
+  const text = decodeText(data)
+    .trimEnd()
     .replace(/\r\n?/g, "\n")
     .replace(SEPARATOR_LINE_PATTERN, "");
   const { rows, malformedRow } = parseRows(
