@@ -1,0 +1,148 @@
+import type { ImportReport } from "@hotcue/core/api/memberImport";
+import { formatCount, formatUserName } from "@hotcue/core/labels";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import AppText from "@/src/components/AppText";
+import Badge from "@/src/components/Badge";
+import DividedList from "@/src/components/DividedList";
+import ListRow from "@/src/components/ListRow";
+import Notice from "@/src/components/Notice";
+import Row from "@/src/components/Row";
+import { colors } from "@/src/constants/colors";
+import { radii, spacing } from "@/src/constants/layout";
+import { formatExpiry } from "@/src/lib/members";
+
+type Props = { report: ImportReport };
+
+function formatWarning({
+  message,
+  rowCount,
+  rowNumbers,
+}: ImportReport["warnings"][number]): string {
+  const unlistedCount = rowCount - rowNumbers.length;
+  const suffix =
+    unlistedCount > 0 ? ` and ${formatCount(unlistedCount, "other")}` : "";
+  return `${message} ${rowCount === 1 ? "Row" : "Rows"} ${rowNumbers.join(", ")}${suffix}.`;
+}
+
+function renderUnlistedCount(count: number, noun: string): ReactElement | null {
+  return count > 0 ? (
+    <AppText variant="secondary">{`And ${formatCount(count, `more ${noun}`)}.`}</AppText>
+  ) : null;
+}
+
+function renderErrors({ errors, errorCount }: ImportReport): ReactElement {
+  return (
+    <>
+      <Notice
+        tone="danger"
+        message={`Nothing is imported until the file has no errors. Fix ${formatCount(errorCount, "error")}, then choose it again.`}
+      />
+      <DividedList>
+        {errors.map(({ rowNumber, message }) => (
+          <ListRow
+            key={`${rowNumber}${message}`}
+            title={`Row ${rowNumber}`}
+            subtitle={message}
+          />
+        ))}
+        {renderUnlistedCount(errorCount - errors.length, "error")}
+      </DividedList>
+    </>
+  );
+}
+
+function renderChanges({
+  changes,
+  warnings,
+  ignoredColumns,
+  createdCount,
+  updatedCount,
+}: ImportReport): ReactElement {
+  return (
+    <>
+      {changes.length === 0 && (
+        <Notice
+          tone="success"
+          message="No changes. Your members already match this file."
+        />
+      )}
+      {warnings.map((warning) => (
+        <Notice
+          key={warning.message}
+          tone="warning"
+          message={formatWarning(warning)}
+        />
+      ))}
+      {ignoredColumns.length > 0 && (
+        <Notice
+          tone="info"
+          message={`Columns that are not imported: ${ignoredColumns.join(", ")}.`}
+        />
+      )}
+      <DividedList>
+        {changes.map((change) => (
+          <ListRow
+            key={change.rowNumber}
+            title={formatUserName(change)}
+            subtitle={[
+              change.displayName && change.email,
+              change.tierName ?? "No tier",
+              formatExpiry(change),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+          >
+            <Badge
+              label={change.isNew ? "New" : "Changed"}
+              tone={change.isNew ? "success" : "info"}
+            />
+          </ListRow>
+        ))}
+        {renderUnlistedCount(
+          createdCount + updatedCount - changes.length,
+          "member",
+        )}
+      </DividedList>
+    </>
+  );
+}
+
+export default function ImportPreview({ report }: Props): ReactElement {
+  const counts = {
+    new: report.createdCount,
+    changed: report.updatedCount,
+    unchanged: report.unchangedCount,
+  };
+  return (
+    <>
+      <Row>
+        {Object.entries(counts).map(([label, count]) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${count} ${label}`}
+            style={styles.count}
+          >
+            <AppText variant="price" color="text">
+              {count.toLocaleString("en-US")}
+            </AppText>
+            <AppText variant="secondary">{label}</AppText>
+          </View>
+        ))}
+      </Row>
+      {report.errorCount > 0 ? renderErrors(report) : renderChanges(report)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: {
+    alignItems: "center",
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: radii.md,
+    flex: 1,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,62 @@
+import type { UserCounts, UserFilter } from "@hotcue/core/api/users";
+import { USER_STATUS_LABELS } from "@hotcue/core/labels";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import ChipGroup from "@/src/components/ChipGroup";
+import Row from "@/src/components/Row";
+import SearchBar from "@/src/components/SearchBar";
+import type { Option } from "@/src/lib/options";
+import { useLayout } from "@/src/lib/useLayout";
+
+const FILTER_OPTIONS: Option<UserFilter | undefined>[] = [
+  { value: undefined, label: "All" },
+  { value: "pending", label: USER_STATUS_LABELS.pending },
+  { value: "expiring", label: "Expiring soon" },
+  { value: "expired", label: USER_STATUS_LABELS.expired },
+  { value: "suspended", label: USER_STATUS_LABELS.suspended },
+];
+
+/** Returns undefined, which selects all members, for text that names no chip. */
+export function parseFilter(text: string | undefined): UserFilter | undefined {
+  return FILTER_OPTIONS.find(({ value }) => value === text)?.value;
+}
+
+type Props = {
+  filter: UserFilter | undefined;
+  counts: UserCounts | undefined;
+  onFilter: (filter: UserFilter | undefined) => void;
+  onSearch: (text: string) => void;
+};
+
+export default function MemberFilters({
+  filter,
+  counts,
+  onFilter,
+  onSearch,
+}: Props): ReactElement {
+  const { isCompact } = useLayout();
+  const options = FILTER_OPTIONS.map(({ value, label }) => ({
+    value,
+    label: counts
+      ? `${label} (${counts[value ?? "all"].toLocaleString("en-US")})`
+      : label,
+  }));
+  return (
+    <Row isWrapping={!isCompact} style={isCompact && styles.stacked}>
+      <View style={!isCompact && styles.search}>
+        <SearchBar placeholder="Search by name or e-mail" onSearch={onSearch} />
+      </View>
+      <ChipGroup
+        label="Status"
+        options={options}
+        value={filter}
+        onChange={onFilter}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { alignItems: "stretch", flexDirection: "column" },
+  search: { flex: 1, minWidth: 280 },
+});

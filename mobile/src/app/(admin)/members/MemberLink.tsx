@@ -1,0 +1,53 @@
+import type { AdminUser } from "@hotcue/core/api/users";
+import { formatUserName, USER_ROLE_LABELS } from "@hotcue/core/labels";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import AppText from "@/src/components/AppText";
+import Badge from "@/src/components/Badge";
+import Icon from "@/src/components/Icon";
+import {
+  MIN_TARGET_SIZE,
+  PRESSED_OPACITY,
+  spacing,
+} from "@/src/constants/layout";
+import { useAppNavigation } from "@/src/lib/navigation";
+
+type Props = { member: AdminUser };
+
+export default function MemberLink({ member }: Props): ReactElement {
+  const { openScreen } = useAppNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Open ${formatUserName(member)}`}
+      onPress={() => openScreen("AdminMemberDetail", { userId: member.id })}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      <AppText
+        variant="bodyStrong"
+        color={member.displayName ? "text" : "textSecondary"}
+        style={styles.name}
+      >
+        {member.displayName || "No name yet"}
+      </AppText>
+      {member.role !== "member" && (
+        <Badge label={USER_ROLE_LABELS[member.role]} tone="purple" />
+      )}
+      <Icon name="chevron-right" size={16} color="action" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin extends the touch target over the cell's padding.
+  link: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: spacing.xs,
+    marginVertical: -spacing.sm,
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+  pressed: { opacity: PRESSED_OPACITY },
+});
