@@ -1,13 +1,12 @@
 import type { AdminBooking } from "@hotcue/core/api/bookings";
 import type { Studio } from "@hotcue/core/api/studios";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import CancelBookingModal from "@/src/app/(admin)/agenda/CancelBookingModal";
 import StudioAgendaCard from "@/src/app/(admin)/agenda/StudioAgendaCard";
 import TimelineCard from "@/src/app/(admin)/agenda/TimelineCard";
 import { useDayAgenda } from "@/src/app/(admin)/agenda/useDayAgenda";
+import ColumnGrid from "@/src/components/ColumnGrid";
 import QueryState from "@/src/components/QueryState";
-import { spacing } from "@/src/constants/layout";
 import { useLayout } from "@/src/lib/useLayout";
 
 type Props = { date: string; studios: readonly Studio[] };
@@ -22,20 +21,16 @@ export default function DayAgenda({ date, studios }: Props): ReactElement {
         {(agendas) => (
           <>
             <TimelineCard date={date} agendas={agendas} />
-            <View style={styles.grid}>
+            <ColumnGrid columnCount={columnCount}>
               {agendas.map((agenda) => (
-                <View
+                <StudioAgendaCard
                   key={agenda.id}
-                  style={[styles.cell, { width: `${100 / columnCount}%` }]}
-                >
-                  <StudioAgendaCard
-                    date={date}
-                    agenda={agenda}
-                    onCancel={setBookingToCancel}
-                  />
-                </View>
+                  date={date}
+                  agenda={agenda}
+                  onCancel={setBookingToCancel}
+                />
               ))}
-            </View>
+            </ColumnGrid>
           </>
         )}
       </QueryState>
@@ -48,8 +43,3 @@ export default function DayAgenda({ date, studios }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.md / 2 },
-  cell: { padding: spacing.md / 2 },
-});

@@ -23,6 +23,14 @@ const BAR_KINDS = {
   closed: { label: "Closed", color: colors.surfaceDark },
 };
 
+function getInitials(name: string): string {
+  const words = name.split(/\s+/).slice(0, 2);
+  return words
+    .map(([initial]) => initial)
+    .join("")
+    .toUpperCase();
+}
+
 type Props = { date: string; agendas: readonly StudioAgenda[] };
 
 /** Draws one day of every studio on a shared time axis. `StudioAgendaCard` gives the same data as text. */
@@ -59,7 +67,7 @@ export default function TimelineCard({ date, agendas }: Props): ReactElement {
             variant="badge"
             color="textInverse"
             numberOfLines={1}
-            style={styles.barLabel}
+            align="center"
           >
             {label}
           </AppText>
@@ -111,7 +119,7 @@ export default function TimelineCard({ date, agendas }: Props): ReactElement {
                 const state = getBookingState(booking, venueTime);
                 return (
                   state !== "cancelled" &&
-                  renderBar(booking, state, booking.userName)
+                  renderBar(booking, state, getInitials(booking.userName))
                 );
               })}
               {date === getToday(venueTime) && (
@@ -168,6 +176,5 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 3,
   },
-  barLabel: { paddingLeft: spacing.xs },
   swatch: { borderRadius: radii.pill, height: 10, width: 10 },
 });

@@ -56,6 +56,7 @@ export default function BookStudioTab({
 
   return (
     <Screen
+      width="wide"
       title={isCompact ? undefined : "Bookings"}
       footer={
         studio && (

@@ -17,11 +17,13 @@ import type { BookingDraft } from "@/src/app/(member)/bookings/useBookingDraft";
 import type { StudioUsage } from "@/src/app/(member)/bookings/useBookingUsage";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
+import ColumnGrid from "@/src/components/ColumnGrid";
 import ListRow from "@/src/components/ListRow";
 import Notice from "@/src/components/Notice";
 import Stepper from "@/src/components/Stepper";
 import { shadows } from "@/src/constants/colors";
 import { useProfile } from "@/src/lib/profile";
+import { useLayout } from "@/src/lib/useLayout";
 import { useVenueTime } from "@/src/lib/useVenueTime";
 
 type Props = {
@@ -43,6 +45,7 @@ export default function BookingFooter({
   const { startsAt, durationMinutes } = draft;
   const venueTime = useVenueTime();
   const { user } = useProfile();
+  const { isCompact } = useLayout();
   const request = startsAt
     ? { studioId: studio.id, startsAt, durationMinutes }
     : null;
@@ -58,34 +61,36 @@ export default function BookingFooter({
   return (
     <Card style={styles.card}>
       <Notice tone="danger" message={refusal?.message} />
-      <ListRow title="Length">
-        <Stepper
-          label="length"
-          value={durationMinutes}
-          min={SLOT_MINUTES}
-          max={MAX_DURATION_MINUTES}
-          step={SLOT_MINUTES}
-          formatValue={formatDuration}
-          onChange={draft.setDurationMinutes}
-        />
-      </ListRow>
-      {request ? (
-        <SaveBookingButton
-          studio={studio}
-          request={request}
-          editedBooking={editedBooking}
-          isRefused={refusal !== null}
-          onSaved={onSaved}
-        />
-      ) : (
-        <Button
-          label={refusal ? `Book ${studio.name}` : "Choose a start time"}
-          icon={refusal ? "lock" : undefined}
-          isDisabled
-          isOnlineOnly
-          onPress={() => undefined}
-        />
-      )}
+      <ColumnGrid columnCount={isCompact ? 1 : 2}>
+        <ListRow title="Length">
+          <Stepper
+            label="length"
+            value={durationMinutes}
+            min={SLOT_MINUTES}
+            max={MAX_DURATION_MINUTES}
+            step={SLOT_MINUTES}
+            formatValue={formatDuration}
+            onChange={draft.setDurationMinutes}
+          />
+        </ListRow>
+        {request ? (
+          <SaveBookingButton
+            studio={studio}
+            request={request}
+            editedBooking={editedBooking}
+            isRefused={refusal !== null}
+            onSaved={onSaved}
+          />
+        ) : (
+          <Button
+            label={refusal ? `Book ${studio.name}` : "Choose a start time"}
+            icon={refusal ? "lock" : undefined}
+            isDisabled
+            isOnlineOnly
+            onPress={() => undefined}
+          />
+        )}
+      </ColumnGrid>
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { Fragment, useState, type ReactElement } from "react";
 import BookingCard from "@/src/app/(member)/bookings/BookingCard";
 import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
+import ColumnGrid from "@/src/components/ColumnGrid";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
 import EmptyState from "@/src/components/EmptyState";
 import PagedList from "@/src/components/PagedList";
@@ -26,7 +27,7 @@ export default function MyBookingsTab({
   onOpenForm,
 }: Props): ReactElement {
   const { timeZone } = useProfile().venue;
-  const { isCompact } = useLayout();
+  const { isCompact, columnCount } = useLayout();
   const upcomingQuery = useUpcomingBookings().query;
   const pastQuery = useInfiniteEndpointQuery(bookingEndpoints.list, {
     query: { period: "past" },
@@ -49,10 +50,13 @@ export default function MyBookingsTab({
   function renderHeader(upcomingBookings: Booking[]): ReactElement {
     return (
       <>
-        {upcomingBookings.map((booking) => (
-          <Fragment key={booking.id}>{renderBooking(booking)}</Fragment>
-        ))}
-        {upcomingBookings.length === 0 && (
+        {upcomingBookings.length > 0 ? (
+          <ColumnGrid columnCount={columnCount}>
+            {upcomingBookings.map((booking) => (
+              <Fragment key={booking.id}>{renderBooking(booking)}</Fragment>
+            ))}
+          </ColumnGrid>
+        ) : (
           <EmptyState
             icon="headphones"
             title="No upcoming bookings"
@@ -69,12 +73,17 @@ export default function MyBookingsTab({
   }
 
   return (
-    <Screen title={isCompact ? undefined : "Bookings"} isScrollable={false}>
+    <Screen
+      width="wide"
+      title={isCompact ? undefined : "Bookings"}
+      isScrollable={false}
+    >
       {tabBar}
       <QueryState query={upcomingQuery}>
         {({ items }) => (
           <PagedList
             query={pastQuery}
+            columnCount={columnCount}
             header={renderHeader(items)}
             renderItem={renderBooking}
             empty={<></>}

@@ -52,6 +52,11 @@ export default function SaveBookingButton({
     { user, tier, studio },
     timeZone,
   );
+  const isUnchanged =
+    editedBooking?.studioId === studio.id &&
+    editedBooking.startsAt === period.startsAt &&
+    editedBooking.endsAt === period.endsAt;
+  const actionLabel = `${editedBooking ? "Change to" : "Book"} ${studio.name}, ${formatBookingTimes(period, timeZone)}`;
   const confirmation = editedBooking
     ? {
         title: "Change this booking?",
@@ -76,9 +81,11 @@ export default function SaveBookingButton({
   return (
     <>
       <Button
-        label={`${editedBooking ? "Change to" : "Book"} ${studio.name}, ${formatBookingTimes(period, timeZone)}`}
+        label={
+          isUnchanged ? "Choose another studio, time or length" : actionLabel
+        }
         icon={isRefused ? "lock" : undefined}
-        isDisabled={isRefused}
+        isDisabled={isRefused || isUnchanged}
         isOnlineOnly
         onPress={() =>
           editedBooking || accessWarning ? setIsConfirming(true) : saveBooking()

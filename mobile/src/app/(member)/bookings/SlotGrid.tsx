@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
+import ColumnGrid from "@/src/components/ColumnGrid";
 import { colors, type ColorName } from "@/src/constants/colors";
 import {
   MIN_TARGET_SIZE,
@@ -9,7 +10,7 @@ import {
 } from "@/src/constants/layout";
 import { useLayout } from "@/src/lib/useLayout";
 
-const CELL_PADDING = 3;
+const SLOT_GAP = 6;
 
 export type Slot = {
   startsAt: string;
@@ -47,19 +48,17 @@ export default function SlotGrid({
   value,
   onChange,
 }: Props): ReactElement {
-  const columnCount = useLayout().isCompact ? 4 : 8;
+  const columnCount = useLayout().columnCount * 4;
   return (
-    <View role="radiogroup" aria-label="Start time" style={styles.grid}>
-      {slots.map((slot) => {
-        const { startsAt, label, occupancy } = slot;
-        const { fill, border, text } = getAppearance(slot);
-        const isOwn = occupancy === "yours";
-        return (
-          <View
-            key={startsAt}
-            style={[styles.cell, { width: `${100 / columnCount}%` }]}
-          >
+    <View role="radiogroup" aria-label="Start time">
+      <ColumnGrid columnCount={columnCount} gap={SLOT_GAP}>
+        {slots.map((slot) => {
+          const { startsAt, label, occupancy } = slot;
+          const { fill, border, text } = getAppearance(slot);
+          const isOwn = occupancy === "yours";
+          return (
             <Pressable
+              key={startsAt}
               role="radio"
               aria-label={occupancy ? `${label}, ${occupancy}` : label}
               aria-checked={startsAt === value}
@@ -84,16 +83,14 @@ export default function SlotGrid({
                 </AppText>
               )}
             </Pressable>
-          </View>
-        );
-      })}
+          );
+        })}
+      </ColumnGrid>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
-  cell: { padding: CELL_PADDING },
   slot: {
     borderRadius: radii.sm,
     borderWidth: 1,

@@ -7,7 +7,11 @@ import {
   hasOverlap,
   parsePeriod,
 } from "@hotcue/core/time/periods";
-import type { TimeRange } from "@hotcue/core/time/venueTime";
+import {
+  getToday,
+  resolveInstant,
+  type TimeRange,
+} from "@hotcue/core/time/venueTime";
 import { useState, type ReactElement } from "react";
 import SlotGrid, { type Slot } from "@/src/app/(member)/bookings/SlotGrid";
 import StartPickerModal from "@/src/app/(member)/bookings/StartPickerModal";
@@ -17,7 +21,11 @@ import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
 import Notice from "@/src/components/Notice";
+import { useLayout } from "@/src/lib/useLayout";
 import { useVenueTime } from "@/src/lib/useVenueTime";
+
+/** A phone fits the slots from this time to midnight, so on later days the earlier ones start collapsed. */
+const DAYTIME_START = "10:00";
 
 function getOccupancy(slot: TimeRange, usage: StudioUsage): Slot["occupancy"] {
   const coversSlot = (range: TimeRange): boolean => hasOverlap(range, slot);
@@ -33,6 +41,8 @@ export default function StartTimeCard({ draft, usage }: Props): ReactElement {
   const venueTime = useVenueTime();
   const { timeZone } = venueTime;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { isCompact } = useLayout();
   const dayRange = getDayRange(date, timeZone);
   const dayClosures = usage.closures.filter((closure) =>
     hasOverlap(parsePeriod(closure), dayRange),
@@ -46,6 +56,18 @@ export default function StartTimeCard({ draft, usage }: Props): ReactElement {
     occupancy: getOccupancy(slot, usage),
     isSelected: selectedRange !== null && hasOverlap(slot, selectedRange),
   }));
+
+  const daytimeStartsAt = resolveInstant(
+    date,
+    DAYTIME_START,
+    timeZone,
+  ).toISOString();
+  const hasEarlyStart = startsAt !== undefined && startsAt < daytimeStartsAt;
+  if (hasEarlyStart && !isExpanded) setIsExpanded(true);
+  const isCollapsed = isCompact && !isExpanded && date !== getToday(venueTime);
+  const visibleSlots = isCollapsed
+    ? slots.filter((slot) => slot.startsAt >= daytimeStartsAt)
+    : slots;
 
   return (
     <Card
@@ -67,8 +89,20 @@ export default function StartTimeCard({ draft, usage }: Props): ReactElement {
           message={`Closed ${formatDateTimeRange(closure.startsAt, closure.endsAt, timeZone)}. ${closure.reason}`}
         />
       ))}
+      {isCollapsed && (
+        <Button
+          label={`Show times before ${DAYTIME_START}`}
+          icon="chevron-up"
+          variant="link"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {slots.length > 0 ? (
-        <SlotGrid slots={slots} value={startsAt} onChange={setStartsAt} />
+        <SlotGrid
+          slots={visibleSlots}
+          value={startsAt}
+          onChange={setStartsAt}
+        />
       ) : (
         <AppText variant="secondary">
           No start times are left today. Choose another day.
@@ -77,7 +111,9 @@ export default function StartTimeCard({ draft, usage }: Props): ReactElement {
       {isPickerOpen && (
         <StartPickerModal
           initialStartsAt={
-            startsAt ?? slots[0]?.startsAt ?? createPeriod(dayRange).endsAt
+            startsAt ??
+            visibleSlots[0]?.startsAt ??
+            createPeriod(dayRange).endsAt
           }
           onPick={setStartsAt}
           onClose={() => setIsPickerOpen(false)}
