@@ -1,7 +1,12 @@
 import type { RotatingCode } from "@hotcue/core/rules/qrCode";
 import { useQuery } from "@tanstack/react-query";
 import { queryClient } from "@/src/lib/api/queryClient";
-import { readSecret, writeSecret } from "@/src/lib/secretStore";
+import {
+  deleteSecret,
+  listSecretKeys,
+  readSecret,
+  writeSecret,
+} from "@/src/lib/secretStore";
 import { useSessionStore } from "@/src/stores/session";
 
 export type CodeSubject = Pick<RotatingCode, "kind" | "id">;
