@@ -4,6 +4,6 @@ import { loadQrDecoder } from "@/src/lib/device/browserQrDecoder";
 import { startApp } from "@/src/startApp";
 
 startApp({
-  apiUrl: process.env.EXPO_PUBLIC_API_URL || window.location.origin,
+  apiUrl: window.location.origin,
   loadQrDecoder,
 });
