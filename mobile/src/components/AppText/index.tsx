@@ -31,7 +31,12 @@ export default function AppText({
       {...textProps}
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align, maxWidth: "100%" },
+        {
+          color: colors[color],
+          textAlign: align,
+          minWidth: 0,
+          maxWidth: "100%",
+        },
         style,
       ]}
     />

@@ -72,6 +72,7 @@ export default function ChipGroup<
   if (!isCompact) return chips;
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
