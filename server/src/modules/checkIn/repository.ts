@@ -8,7 +8,6 @@ import {
   count,
   eq,
   gt,
-  inArray,
   isNotNull,
   isNull,
   lte,

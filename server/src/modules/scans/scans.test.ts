@@ -175,6 +175,19 @@ test("a checked-in pass records the time and the staff member", async ({
   ]);
 });
 
+test("the host is notified once, whatever is repeated", async ({ server }) => {
+  const { staff, pass } = await createScanScenario(server, {
+    member: { pushToken: "host-token" },
+  });
+  const idempotencyKey = randomUUID();
+
+  for (const key of [idempotencyKey, idempotencyKey, undefined])
+    await sendScan(server, staff, pass, key);
+  await server.drainJobs();
+
+  expect(server.pushSender.messages).toMatchObject([{ token: "host-token" }]);
+});
+
 test("an override needs the caller's own recent scan and an unchanged owner", async ({
   server,
 }) => {

@@ -15,12 +15,13 @@ import { joinPhrases, SCAN_COLOR_TONES } from "@/src/lib/scanner/scanText";
 const RECENT_SCAN_COUNT = 20;
 
 function describeScan(scan: ScanLog, timeZone: string): string {
-  return joinPhrases(
+  const summary = joinPhrases(
     scan.kind && SCAN_KIND_LABELS[scan.kind],
     getWallClockTime(scan.at, timeZone),
     scan.method !== "scan" && SCAN_METHOD_LABELS[scan.method],
-    scan.result !== "ok" && scan.result !== "invalid" && scan.reason,
   );
+  const isReasonShown = scan.result !== "ok" && scan.result !== "invalid";
+  return isReasonShown ? `${summary}\n${scan.reason}` : summary;
 }
 
 function RecentScans(): ReactElement {
@@ -36,7 +37,7 @@ function RecentScans(): ReactElement {
           <DividedList>
             {items.length === 0 && (
               <AppText variant="secondary">
-                Nothing yet. Everyone you scan or check in shows up here.
+                Everyone you scan or check in shows up here.
               </AppText>
             )}
             {items.map((scan) => (

@@ -19,7 +19,11 @@ type Props = {
   icon: IconName;
   headline: string;
   /** A line without text is omitted. */
-  lines: { text: string | null; variant: TextVariant }[];
+  lines: {
+    text: string | null;
+    variant: TextVariant;
+    numberOfLines?: number;
+  }[];
   onDismiss: () => void;
   /** A button below the text. */
   action: ReactNode;
@@ -62,11 +66,11 @@ export default function ResultOverlay({
             >
               {headline}
             </AppText>
-            {lines.map(({ text, variant }, index) =>
+            {lines.map(({ text, ...textProps }, index) =>
               text ? (
                 <AppText
                   key={index}
-                  variant={variant}
+                  {...textProps}
                   color={textColor}
                   align="center"
                 >
@@ -76,7 +80,7 @@ export default function ResultOverlay({
             )}
           </View>
           <AppText variant="secondary" color={textColor} align="center">
-            Tap to continue
+            Tap to dismiss
           </AppText>
         </Pressable>
       </ScrollView>

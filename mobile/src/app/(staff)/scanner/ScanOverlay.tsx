@@ -86,8 +86,8 @@ export default function ScanOverlay({
       icon={ICONS[response.color]}
       headline={getScanLabel(response)}
       lines={[
-        { text: response.displayName, variant: "pageTitle" },
-        { text: describeSubject(response), variant: "input" },
+        { text: response.displayName, variant: "pageTitle", numberOfLines: 2 },
+        { text: describeSubject(response), variant: "input", numberOfLines: 2 },
         { text: response.reason, variant: "rowTitle" },
         { text: describeBooking(response, venueTime), variant: "body" },
       ]}
