@@ -5,7 +5,11 @@ import { SECOND_MS } from "@hotcue/core/time/units";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { callEndpoint } from "@/src/lib/api/client";
-import { queryClient, refreshApiQueries } from "@/src/lib/api/queryClient";
+import {
+  API_QUERY_SCOPE,
+  queryClient,
+  refreshApiQueries,
+} from "@/src/lib/api/queryClient";
 import {
   getCacheOptions,
   useEndpointQuery,
@@ -65,6 +69,17 @@ export function cacheOrder(order: Order): void {
       };
     },
   );
+}
+
+export function findLatestCachedOrder(eventId: string): Order | undefined {
+  return queryClient
+    .getQueriesData<Order>({
+      queryKey: [API_QUERY_SCOPE, orderEndpoints.get.path],
+    })
+    .flatMap(([, order]) => (order?.eventId === eventId ? order : []))
+    .sort(
+      (left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt),
+    )[0];
 }
 
 /** The order ends up paid instead when the processor has already taken the payment. A rejection leaves it pending. */

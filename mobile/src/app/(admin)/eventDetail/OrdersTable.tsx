@@ -84,7 +84,13 @@ export default function OrdersTable({
   });
   const [orderToRefund, setOrderToRefund] = useState<AdminOrder>();
   const columns: Column<AdminOrder>[] = [
-    { title: "Buyer", flex: 2.4, renderCell: renderBuyer },
+    filter.userId === undefined
+      ? { title: "Buyer", flex: 2.4, renderCell: renderBuyer }
+      : {
+          title: "Event",
+          flex: 2.4,
+          renderCell: ({ event }): string => event.title,
+        },
     { title: "Tickets", flex: 0.6, renderCell: ({ quantity }) => quantity },
     {
       title: "Amount",

@@ -64,6 +64,7 @@ export default function AdminEventsPage(): ReactElement {
       getItemName={({ title }) => title}
       actions={
         <ExportButton
+          label="Export orders"
           endpoint={adminOrderEndpoints.export}
           input={{ query: {} }}
           fileName="orders"
