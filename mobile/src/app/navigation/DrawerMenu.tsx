@@ -1,6 +1,6 @@
 import type { DrawerContentComponentProps } from "@react-navigation/drawer";
 import { findFocusedRoute } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DrawerItem from "@/src/app/navigation/DrawerItem";
@@ -39,6 +39,12 @@ export default function DrawerMenu({
     allowedScreens,
     findFocusedRoute(state)?.name,
   );
+  const scrollerRef = useRef<ScrollView>(null);
+
+  function revealActiveSection(): void {
+    if (activeScreen?.placement === "manage")
+      scrollerRef.current?.scrollToEnd({ animated: false });
+  }
 
   function openMenuScreen({ name, placement }: NamedScreen): void {
     const target =
@@ -76,7 +82,11 @@ export default function DrawerMenu({
       <View style={styles.logo}>
         <Logo size={28} />
       </View>
-      <ScrollView contentContainerStyle={styles.items}>
+      <ScrollView
+        ref={scrollerRef}
+        onContentSizeChange={revealActiveSection}
+        contentContainerStyle={styles.items}
+      >
         {renderItems("tab")}
         {renderItems("member")}
         {manageItems.length > 0 && (

@@ -1,4 +1,5 @@
-import { useRoute } from "@react-navigation/native";
+import { SECOND_MS } from "@hotcue/core/time/units";
+import { useIsFocused, useRoute } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import type { ComponentType, ReactElement } from "react";
 import Button from "@/src/components/Button";
@@ -6,9 +7,11 @@ import EmptyState from "@/src/components/EmptyState";
 import LoadingState from "@/src/components/LoadingState";
 import Screen from "@/src/components/Screen";
 
+const RETRY_INTERVAL_MS = 3 * SECOND_MS;
+
 /**
  * Keeps a screen out of the browser's first download. Unlike `React.lazy`, which caches a rejection
- * and throws it to the root error boundary, a download that fails offline shows Retry.
+ * and throws it to the root error boundary, a download that fails offline is tried again.
  */
 export function createLazyScreen(
   loadModule: () => Promise<{ default: ComponentType }>,
@@ -17,17 +20,20 @@ export function createLazyScreen(
     const { name } = useRoute();
     const {
       data: Page,
-      isError,
+      errorUpdateCount,
       refetch,
     } = useQuery({
       queryKey: ["screenComponent", name],
       queryFn: async () => (await loadModule()).default,
       staleTime: Infinity,
+      subscribed: useIsFocused(),
+      refetchInterval: ({ state }) =>
+        state.status === "error" && RETRY_INTERVAL_MS,
     });
     if (Page) return <Page />;
     return (
       <Screen>
-        {isError ? (
+        {errorUpdateCount > 0 ? (
           <EmptyState
             icon="wifi-off"
             title="This page didn't load"
