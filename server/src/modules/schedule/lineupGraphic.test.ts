@@ -69,6 +69,16 @@ test.for(["<span>Lumen</span>", "&#76;umen", "<b & '\"\uffff"])(
   },
 );
 
+test("emoji are omitted from a name", async () => {
+  const plainGraphic = await renderGraphic(1, { performerName: "Lumen" });
+
+  expect(
+    plainGraphic.equals(
+      await renderGraphic(1, { performerName: "🎧 Lumen ❤️" }),
+    ),
+  ).toBe(true);
+});
+
 test("a graphic is cacheable until a slot of its date changes", async ({
   server,
 }) => {

@@ -8,6 +8,8 @@ const FONT_FILE = createRequire(import.meta.url).resolve(
 /** At this resolution one point is one pixel. */
 const TEXT_DPI = 72;
 const MIN_FONT_SIZE = 10;
+const EMOJI_PATTERN =
+  /\p{Extended_Pictographic}\uFE0F|\p{Emoji_Presentation}/gu;
 
 /** All lengths are pixels. */
 export type Paragraph = {
@@ -23,13 +25,26 @@ export type Size = { width: number; height: number };
 /** Uncompressed pixels, cropped to the glyphs, in the form that sharp's `composite` takes. */
 export type TextLayer = { input: Buffer; raw: CreateRaw };
 
+/** Removes line separators, and emoji, which Inter lacks and Pango would draw as boxes. */
+function normalizeParagraph(paragraph: Paragraph): Paragraph {
+  return {
+    ...paragraph,
+    text: paragraph.text
+      .replace(EMOJI_PATTERN, " ")
+      .replace(/\s+/g, " ")
+      .trim(),
+  };
+}
+
 async function renderParagraphs(
   paragraphs: Paragraph[],
   width: number,
 ): Promise<TextLayer> {
   const { data, info } = await sharp({
     text: {
-      text: renderTemplate("lineupText", { paragraphs }),
+      text: renderTemplate("lineupText", {
+        paragraphs: paragraphs.map(normalizeParagraph),
+      }),
       font: "Inter Bold",
       fontfile: FONT_FILE,
       dpi: TEXT_DPI,
