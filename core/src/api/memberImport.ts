@@ -25,6 +25,8 @@ const importReportSchema = z.object({
     z.object({
       rowNumber: z.number(),
       isNew: z.boolean(),
+      /** What differs from the stored member; null for a new one. */
+      description: z.string().nullable(),
       email: z.string(),
       displayName: z.string(),
       tierName: z.string().nullable(),

@@ -101,14 +101,13 @@ export function planMemberImport(
   for (const row of rows) {
     const stored = usersByEmail.get(row.email);
     const tier = resolveTier(row.tierName, stored ?? NEW_USER, tiers);
-    const { rowNumber, errorMessages } = row;
-    plan.errors.push(
-      ...errorMessages.map((message) => ({ rowNumber, message })),
-    );
-    if (typeof tier === "string")
-      plan.errors.push({ rowNumber, message: tier });
-    else if (errorMessages.length === 0)
-      plan.plannedRows.push(planRow(row, stored, tier, venueTime));
+    const hasTierError = typeof tier === "string";
+    const message = row.errorMessages
+      .concat(hasTierError ? tier : [])
+      .join(" ");
+    if (hasTierError || message)
+      plan.errors.push({ rowNumber: row.rowNumber, message });
+    else plan.plannedRows.push(planRow(row, stored, tier, venueTime));
   }
   return plan;
 }

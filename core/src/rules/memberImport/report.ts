@@ -2,6 +2,7 @@ import type { ImportReport } from "../../api/memberImport.ts";
 import { formatCount } from "../../labels.ts";
 import type { Refusal, VenueTime } from "../../model.ts";
 import { getMembershipStatus } from "../membership.ts";
+import { describeUserChanges } from "../membershipChange.ts";
 import type { ImportPlan, PlannedRow } from "./plan.ts";
 import { listSkippedRowNumbers } from "./rows.ts";
 import type { MemberTable } from "./table.ts";
@@ -73,6 +74,7 @@ export function createImportReport(
       .map(({ row, stored, result }) => ({
         rowNumber: row.rowNumber,
         isNew: !stored,
+        description: stored ? describeUserChanges(stored, result) : null,
         email: row.email,
         displayName: result.displayName,
         tierName: result.tierName,
@@ -94,7 +96,7 @@ export function validateImportPlan({ errors }: ImportPlan): Refusal | null {
   return {
     code: "invalid_rows",
     message: [
-      `Nothing was imported: the file has ${formatCount(errors.length, "error")}.`,
+      `Nothing was imported: the file has errors in ${formatCount(errors.length, "row")}.`,
       ...lines,
     ].join("\n"),
   };

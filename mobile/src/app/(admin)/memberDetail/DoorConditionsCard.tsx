@@ -17,8 +17,8 @@ import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 type Condition = UserDoor["conditions"][number];
 
 const CONDITION_LABELS: Record<Condition["name"], string> = {
-  enabled: "Door enabled",
-  membership: "Active member",
+  enabled: "Enabled",
+  membership: "Active",
   tier: "Tier",
   hours: "Hours",
   booking: "Booking",
@@ -37,7 +37,7 @@ function renderCondition({ name, failureReason }: Condition): ReactElement {
     >
       <Icon
         name={isMet ? "check-circle" : "x-circle"}
-        size={16}
+        size={14}
         color={isMet ? "success" : "danger"}
       />
       <AppText variant="secondary" color={isMet ? "text" : "danger"}>
@@ -62,9 +62,7 @@ function renderDoor({
           tone={isAllowed ? "success" : "neutral"}
         />
       </ListRow>
-      <Row isWrapping gap="md" style={styles.conditions}>
-        {conditions.map(renderCondition)}
-      </Row>
+      <Row isWrapping>{conditions.map(renderCondition)}</Row>
     </View>
   );
 }
@@ -99,5 +97,4 @@ export default function DoorConditionsCard({ userId }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   door: { gap: spacing.xs },
-  conditions: { rowGap: spacing.xs },
 });

@@ -25,6 +25,15 @@ function formatWarning({
   return `${message} ${rowCount === 1 ? "Row" : "Rows"} ${rowNumbers.join(", ")}${suffix}.`;
 }
 
+function describeChange(change: ImportReport["changes"][number]): string {
+  const details = change.isNew
+    ? [change.tierName ?? "No tier", formatExpiry(change)]
+    : [`Changes: ${change.description}`];
+  return [change.displayName && change.email, ...details]
+    .filter(Boolean)
+    .join(" · ");
+}
+
 function renderUnlistedCount(count: number, noun: string): ReactElement | null {
   return count > 0 ? (
     <AppText variant="secondary">{`And ${formatCount(count, `more ${noun}`)}.`}</AppText>
@@ -36,17 +45,17 @@ function renderErrors({ errors, errorCount }: ImportReport): ReactElement {
     <>
       <Notice
         tone="danger"
-        message={`Nothing is imported until the file has no errors. Fix ${formatCount(errorCount, "error")}, then choose it again.`}
+        message={`Nothing is imported until the file has no errors. Fix ${formatCount(errorCount, "row")}, then choose it again.`}
       />
       <DividedList>
         {errors.map(({ rowNumber, message }) => (
           <ListRow
-            key={`${rowNumber}${message}`}
+            key={rowNumber}
             title={`Row ${rowNumber}`}
             subtitle={message}
           />
         ))}
-        {renderUnlistedCount(errorCount - errors.length, "error")}
+        {renderUnlistedCount(errorCount - errors.length, "row")}
       </DividedList>
     </>
   );
@@ -85,13 +94,7 @@ function renderChanges({
           <ListRow
             key={change.rowNumber}
             title={formatUserName(change)}
-            subtitle={[
-              change.displayName && change.email,
-              change.tierName ?? "No tier",
-              formatExpiry(change),
-            ]
-              .filter(Boolean)
-              .join(" · ")}
+            subtitle={describeChange(change)}
           >
             <Badge
               label={change.isNew ? "New" : "Changed"}

@@ -10,6 +10,7 @@ import MemberFilters, {
 import MemberLink from "@/src/app/(admin)/members/MemberLink";
 import Badge from "@/src/components/Badge";
 import Button from "@/src/components/Button";
+import ButtonRow from "@/src/components/ButtonRow";
 import DataTable from "@/src/components/DataTable";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
@@ -25,6 +26,7 @@ import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 import { formatExpiry } from "@/src/lib/members";
 import { useScreenParams } from "@/src/lib/navigation";
+import { useLayout } from "@/src/lib/useLayout";
 
 const COLUMNS: Column<AdminUser>[] = [
   {
@@ -48,6 +50,7 @@ const COLUMNS: Column<AdminUser>[] = [
 
 export default function AdminMembersPage(): ReactElement {
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const filter = parseFilter(useScreenParams<"AdminMembers">().filter);
   const [search, setSearch] = useState("");
   const [dialogState, setDialogState] = useState<MemberDialogState>();
@@ -62,23 +65,30 @@ export default function AdminMembersPage(): ReactElement {
     { placeholderData: keepPreviousData },
   );
 
+  const importButton = (
+    <Button
+      label="Import"
+      icon="upload"
+      variant="secondary"
+      onPress={() => setIsImportOpen(true)}
+    />
+  );
+  const exportButton = (
+    <ExportButton
+      endpoint={adminUserEndpoints.export}
+      input={input}
+      fileName="members"
+    />
+  );
+
   return (
     <Screen
       title="Members"
       width="wide"
       actions={
         <>
-          <Button
-            label="Import"
-            icon="upload"
-            variant="secondary"
-            onPress={() => setIsImportOpen(true)}
-          />
-          <ExportButton
-            endpoint={adminUserEndpoints.export}
-            input={input}
-            fileName="members"
-          />
+          {!isCompact && importButton}
+          {!isCompact && exportButton}
           <Button
             label="Add member"
             icon="plus"
@@ -87,6 +97,12 @@ export default function AdminMembersPage(): ReactElement {
         </>
       }
     >
+      {isCompact && (
+        <ButtonRow>
+          {importButton}
+          {exportButton}
+        </ButtonRow>
+      )}
       <MemberFilters
         filter={filter}
         counts={counts}
