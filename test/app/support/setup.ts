@@ -68,3 +68,16 @@ afterEach(() => {
       .filter((text) => !WORKLET_MOCK_ERROR_PATTERN.test(text)),
   ).toEqual([]);
 });
+
+// A toast's timer outlives its component, and would fire during the worker's next test file.
+const startTimer = globalThis.setTimeout;
+const timers: ReturnType<typeof setTimeout>[] = [];
+globalThis.setTimeout = (...parameters) => {
+  const timer = startTimer(...parameters);
+  timers.push(timer);
+  return timer;
+};
+
+afterAll(() => {
+  for (const timer of timers) clearTimeout(timer);
+});
