@@ -28,10 +28,11 @@ export async function runCommand(
   return stdout;
 }
 
+/** Only the phone apps take `apiUrl`; the browser build calls the origin that serves it. */
 export function exportApp(
   platform: string,
   outputDirectory: string,
-  apiUrl: string,
+  apiUrl?: string,
 ) {
   // The Hermes compiler has no Linux build for Arm.
   const bytecodeFlags = process.arch === "arm64" ? ["--no-bytecode"] : [];

@@ -6,7 +6,6 @@ export const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, "test/dist");
 
 /** Exports the production browser build, unless `REUSE_EXPORT` is set, and migrates the template database. */
 export default async function prepareTestRun() {
-  // An empty API address makes the app call the origin that serves it.
-  if (!process.env.REUSE_EXPORT) await exportApp("web", EXPORT_DIRECTORY, "");
+  if (!process.env.REUSE_EXPORT) await exportApp("web", EXPORT_DIRECTORY);
   return createTemplateDatabase();
 }
