@@ -20,7 +20,7 @@ import { TIME_ZONE } from "./venueTime.ts";
 type Target = Pick<AppContext | StandIn, "database" | "clock">;
 type Overrides<Table extends PgTable> = Partial<Table["$inferInsert"]>;
 
-export const ALL_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+const ALL_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
   weekday,
   start: "00:00",
   end: "00:00",
