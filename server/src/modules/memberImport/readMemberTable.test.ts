@@ -2,7 +2,7 @@ import { parseMemberRows } from "@hotcue/core/rules/memberImport/rows";
 import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { expect, test } from "vitest";
-import writeExcelFile from "write-excel-file/node";
+import { createWorkbook } from "../../../../test/support/workbook.ts";
 import { RefusalError } from "../../http/refusal.ts";
 import { readMemberTable } from "./readMemberTable.ts";
 
@@ -12,7 +12,7 @@ async function readRows(data: string | Uint8Array) {
 
 async function createEditedWorkbook(editSheetXml: (xml: string) => string) {
   const entries = unzipSync(
-    await writeExcelFile([["E-mail"], ["zoe@example.org"]]).toBuffer(),
+    await createWorkbook({ Members: [["E-mail"], ["zoe@example.org"]] }),
   );
   const path = "xl/worksheets/sheet1.xml";
   return zipSync(
@@ -151,19 +151,16 @@ test("reads date cells from the one sheet that lists members", async () => {
     value: new Date("2027-02-01T23:30:00Z"),
     format: "dd/mm/yyyy hh:mm",
   };
-  const workbook = writeExcelFile([
-    { sheet: "Notes", data: [["Prices"], [12]] },
-    {
-      sheet: "Members",
-      data: [
-        ["Spring list"],
-        [],
-        ["E-mail", "Expires"],
-        ["zoe@example.org", dateCell],
-      ],
-    },
-  ]);
-  expect(await readRows(await workbook.toBuffer())).toMatchObject([
+  const workbook = await createWorkbook({
+    Notes: [["Prices"], [12]],
+    Members: [
+      ["Spring list"],
+      [],
+      ["E-mail", "Expires"],
+      ["zoe@example.org", dateCell],
+    ],
+  });
+  expect(await readRows(workbook)).toMatchObject([
     { rowNumber: 4, email: "zoe@example.org", expiry: { date: "2027-02-01" } },
   ]);
 });
@@ -245,13 +242,8 @@ test.for([
 
 test("refuses a workbook in which two sheets list members", async () => {
   const data = [["E-mail"], ["zoe@example.org"]];
-  const workbook = writeExcelFile([
-    { sheet: "Current", data },
-    { sheet: "Former", data },
-  ]);
-  await expect(readRows(await workbook.toBuffer())).rejects.toThrow(
-    "“Current” and “Former”",
-  );
+  const workbook = await createWorkbook({ Current: data, Former: data });
+  await expect(readRows(workbook)).rejects.toThrow("“Current” and “Former”");
 });
 
 test("refuses a small workbook that inflates past the limit", async () => {

@@ -6,7 +6,7 @@ import { resolveNotificationSettings } from "@hotcue/core/rules/notificationSett
 import type { AdminUserRow } from "./adminRepository.ts";
 import type { UserRow } from "./repository.ts";
 
-export function serializeUser(user: UserRow, venueTime: VenueTime): User {
+function serializeUser(user: UserRow, venueTime: VenueTime): User {
   const { id, email, displayName, role, tierId, expiresAt, createdAt } = user;
   return {
     id,
