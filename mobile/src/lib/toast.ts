@@ -1,13 +1,10 @@
-import { SECOND_MS } from "@hotcue/core/time/units";
 import { AccessibilityInfo } from "react-native";
 import { showMessage } from "react-native-flash-message";
 
-const TOAST_DURATIONS_MS = { success: 3 * SECOND_MS, danger: 6 * SECOND_MS };
-
 export function showToast(
   message: string,
-  tone: keyof typeof TOAST_DURATIONS_MS = "success",
+  tone: "success" | "danger" = "success",
 ): void {
-  showMessage({ message, type: tone, duration: TOAST_DURATIONS_MS[tone] });
+  showMessage({ message, type: tone });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { Platform, Pressable, StyleSheet } from "react-native";
 import FlashMessage, {
   hideMessage,
@@ -15,9 +15,22 @@ import { useLayout } from "@/src/lib/useLayout";
 /** Keeps the header bar usable while a toast shows. */
 const HEADER_CLEARANCE = 69;
 
+const SUCCESS_DURATION_MS = 3000;
+const FAILURE_DURATION_MS = 6000;
+
 function Toast({ message, position }: MessageComponentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isSuccess = message.type === "success";
+
+  // The library's own `autoHide` timer keeps running after an unmount.
+  useEffect(() => {
+    const timer = setTimeout(
+      hideMessage,
+      isSuccess ? SUCCESS_DURATION_MS : FAILURE_DURATION_MS,
+    );
+    return (): void => clearTimeout(timer);
+  }, [message, isSuccess]);
+
   return (
     <Pressable
       onPress={hideMessage}
@@ -60,6 +73,7 @@ export default function ToastHost(): ReactElement {
     <FlashMessage
       position={hasPermanentDrawer ? "bottom" : "top"}
       animated={Platform.OS !== "web"}
+      autoHide={false}
       MessageComponent={Toast}
     />
   );
