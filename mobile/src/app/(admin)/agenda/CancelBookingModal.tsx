@@ -27,6 +27,7 @@ export default function CancelBookingModal({
       title="Cancel this booking?"
       form={form}
       submitLabel="Cancel booking"
+      cancelLabel="Keep booking"
       isDestructive
       onSubmit={(body) =>
         cancelMutation.mutateAsync({ params: { id: booking.id }, body })

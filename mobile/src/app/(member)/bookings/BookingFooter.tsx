@@ -70,6 +70,7 @@ export default function BookingFooter({
             max={MAX_DURATION_MINUTES}
             step={SLOT_MINUTES}
             formatValue={formatDuration}
+            valueWidth={84}
             onChange={draft.setDurationMinutes}
           />
         </ListRow>

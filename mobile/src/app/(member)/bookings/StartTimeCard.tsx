@@ -13,6 +13,7 @@ import {
   type TimeRange,
 } from "@hotcue/core/time/venueTime";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import SlotGrid, { type Slot } from "@/src/app/(member)/bookings/SlotGrid";
 import StartPickerModal from "@/src/app/(member)/bookings/StartPickerModal";
 import type { BookingDraft } from "@/src/app/(member)/bookings/useBookingDraft";
@@ -93,6 +94,7 @@ export default function StartTimeCard({ draft, usage }: Props): ReactElement {
         <Button
           label={`Show times before ${DAYTIME_START}`}
           icon="chevron-up"
+          style={styles.expandButton}
           variant="link"
           onPress={() => setIsExpanded(true)}
         />
@@ -122,3 +124,8 @@ export default function StartTimeCard({ draft, usage }: Props): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the touch target clear of the date button above it.
+  expandButton: { marginBottom: -12, marginTop: -2 },
+});

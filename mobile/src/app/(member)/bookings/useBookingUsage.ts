@@ -1,4 +1,3 @@
-import type { Booking } from "@hotcue/core/api/bookings";
 import { studioEndpoints, type Availability } from "@hotcue/core/api/studios";
 import type { BookingUsage } from "@hotcue/core/rules/bookings";
 import { listTakenSlots } from "@hotcue/core/rules/bookingSlots";
