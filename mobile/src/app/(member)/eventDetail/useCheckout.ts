@@ -19,7 +19,7 @@ export type Checkout = {
 };
 
 export function useCheckout(event: VenueEvent): Checkout {
-  const { replaceScreen } = useAppNavigation();
+  const { openScreen } = useAppNavigation();
   const { now } = useVenueTime();
   const buyerStatus = useMembershipStatus();
   const createMutation = useEndpointMutation(orderEndpoints.create);
@@ -46,7 +46,7 @@ export function useCheckout(event: VenueEvent): Checkout {
     try {
       await payOrder(order);
     } finally {
-      replaceScreen("Order", { orderId: order.id });
+      openScreen("Order", { orderId: order.id });
     }
   }
 
