@@ -10,6 +10,9 @@ import {
   useScanFeedback,
 } from "@/src/lib/scanner/useScanFeedback";
 
+/** Lets the overlay paint before the lists are refetched. */
+const REFRESH_DELAY_MS = 50;
+
 /** Runs a scan session for the lifetime of the screen, with feedback and fresh lists after each result. */
 export function useScanSession(
   isCameraVisible: boolean,
@@ -29,7 +32,7 @@ export function useScanSession(
   useEffect(() => {
     if (!feedbackColor) return;
     playFeedback(feedbackColor);
-    void refreshApiQueries();
+    setTimeout(() => void refreshApiQueries(), REFRESH_DELAY_MS);
   }, [feedbackColor]);
 
   return { ...session, isCameraRunning };

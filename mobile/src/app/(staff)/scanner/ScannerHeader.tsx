@@ -28,15 +28,14 @@ export default function ScannerHeader({
   const summary = arrivals && summarizeArrivals(arrivals);
   return (
     <Row gap="xs" style={styles.header}>
-      <View style={styles.leadingActions}>
-        <IconButton
-          icon="x"
-          label="Close scanner"
-          color="textInverse"
-          size={24}
-          onPress={goBack}
-        />
-      </View>
+      <IconButton
+        icon="x"
+        label="Close scanner"
+        color="textInverse"
+        size={24}
+        onPress={goBack}
+      />
+
       <View style={styles.summary}>
         <AppText
           role="heading"
@@ -48,12 +47,7 @@ export default function ScannerHeader({
           {summary?.title ?? "Scanner"}
         </AppText>
         {summary?.counts ? (
-          <AppText
-            variant="secondary"
-            color="textInverse"
-            align="center"
-            numberOfLines={1}
-          >
+          <AppText variant="secondary" color="textInverse" align="center">
             {summary.counts}
           </AppText>
         ) : null}
@@ -83,13 +77,7 @@ export default function ScannerHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 68, paddingHorizontal: spacing.sm },
-  // As wide as the trailing actions, which centres the summary, until a long summary needs the room.
-  leadingActions: {
-    flexBasis: 2 * MIN_TARGET_SIZE,
-    flexShrink: 1000,
-    minWidth: MIN_TARGET_SIZE,
-  },
-  summary: { flexGrow: 1, flexShrink: 1 },
+  summary: { flex: 1 },
   trailingActions: {
     flexDirection: "row",
     justifyContent: "flex-end",
