@@ -1,3 +1,4 @@
+import type { ScanColor } from "@hotcue/core/api/scan";
 import type {
   BookingState,
   GuestPassState,
@@ -61,6 +62,12 @@ export const SCAN_RESULT_TONES: Record<ScanResult, Tone> = {
   invalid: "danger",
   expired: "warning",
   not_allowed: "danger",
+};
+
+export const SCAN_COLOR_TONES: Record<ScanColor, Tone> = {
+  green: "success",
+  amber: "warning",
+  red: "danger",
 };
 
 export const UNLOCK_RESULT_TONES: Record<UnlockResult, Tone> = {

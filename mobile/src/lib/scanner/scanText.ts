@@ -3,24 +3,13 @@ import type {
   Arrivals,
   TicketCounts,
 } from "@hotcue/core/api/checkIn";
-import type {
-  ScanColor,
-  ScanDetails,
-  ScanResponse,
-} from "@hotcue/core/api/scan";
+import type { ScanDetails, ScanResponse } from "@hotcue/core/api/scan";
 import { formatCount, SCAN_KIND_LABELS } from "@hotcue/core/labels";
 import type { ScanKind, VenueTime } from "@hotcue/core/model";
 import { formatRelativeDate, formatTimeRange } from "@hotcue/core/time/format";
 import { getCalendarDate } from "@hotcue/core/time/venueTime";
-import type { Tone } from "@/src/constants/colors";
 
 export const NO_CONNECTION_MESSAGE = "No connection — cannot verify";
-
-export const SCAN_COLOR_TONES: Record<ScanColor, Tone> = {
-  green: "success",
-  amber: "warning",
-  red: "danger",
-};
 
 export function joinPhrases(
   ...phrases: (string | false | null | undefined)[]

@@ -5,10 +5,10 @@ import type { ReactElement } from "react";
 import Badge from "@/src/components/Badge";
 import Button from "@/src/components/Button";
 import ListRow from "@/src/components/ListRow";
+import { SCAN_COLOR_TONES } from "@/src/constants/statusTones";
 import {
   describeSubject,
   formatTicketCounts,
-  SCAN_COLOR_TONES,
 } from "@/src/lib/scanner/scanText";
 
 type Props = { entry: LookUpEntry; onCheckIn: () => void };

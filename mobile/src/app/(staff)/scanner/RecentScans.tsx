@@ -8,9 +8,10 @@ import Badge from "@/src/components/Badge";
 import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
 import QueryState from "@/src/components/QueryState";
+import { SCAN_COLOR_TONES } from "@/src/constants/statusTones";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 import { useProfile } from "@/src/lib/profile";
-import { joinPhrases, SCAN_COLOR_TONES } from "@/src/lib/scanner/scanText";
+import { joinPhrases } from "@/src/lib/scanner/scanText";
 
 const RECENT_SCAN_COUNT = 20;
 

@@ -8,6 +8,7 @@ import Button from "@/src/components/Button";
 import type { IconName } from "@/src/components/Icon";
 import { colors } from "@/src/constants/colors";
 import { spacing } from "@/src/constants/layout";
+import { SCAN_COLOR_TONES } from "@/src/constants/statusTones";
 import { ConnectionError, getErrorMessage } from "@/src/lib/api/errors";
 import {
   createOverrideRequest,
@@ -18,7 +19,6 @@ import {
   describeBooking,
   describeSubject,
   NO_CONNECTION_MESSAGE,
-  SCAN_COLOR_TONES,
 } from "@/src/lib/scanner/scanText";
 import { useVenueTime } from "@/src/lib/useVenueTime";
 
