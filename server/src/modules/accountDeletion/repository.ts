@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq, isNotNull } from "drizzle-orm";
 import type { Transaction } from "../../db/database.ts";
 import { signInAttempts, signInCodes } from "../../db/schema/auth.ts";
 import { bookings } from "../../db/schema/bookings.ts";
@@ -22,7 +22,9 @@ export async function erasePersonalData(
   await transaction
     .update(bookings)
     .set({ cancellationReason: null })
-    .where(eq(bookings.userId, id));
+    .where(
+      and(eq(bookings.userId, id), isNotNull(bookings.cancellationReason)),
+    );
   await updateUserRow(transaction, id, {
     email: null,
     displayName: "",
