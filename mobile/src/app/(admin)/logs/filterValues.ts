@@ -74,6 +74,8 @@ export function listSelectFilters(
       options: listLabelOptions({
         refused: "All refusals",
         ...SCAN_RESULT_LABELS,
+        expired: "Expired or old code",
+        not_allowed: "Not allowed or too early",
       }),
     },
     {

@@ -48,7 +48,7 @@ const SERVICE_TEXTS: Record<
   push: {
     title: "Push notifications",
     connected: "Reminders on members' phones",
-    failing: "Reminders aren't reaching members' phones.",
+    failing: "Reminders go by e-mail for now.",
     not_configured: "Reminders go by e-mail instead.",
   },
 };
