@@ -1,5 +1,6 @@
 import type { VenueTime } from "../model.ts";
-import { addCalendarDays } from "../time/calendar.ts";
+import { addCalendarDays, listCalendarDates } from "../time/calendar.ts";
+import { getDayRange } from "../time/periods.ts";
 import { MINUTE_MS } from "../time/units.ts";
 import {
   getToday,
@@ -23,6 +24,32 @@ export function getOperatingDayRange(venueTime: VenueTime): TimeRange {
     },
     timeZone,
   );
+}
+
+export type ReportPeriod = {
+  days: (TimeRange & { date: string })[];
+  /** The union of `days`. */
+  bounds: TimeRange;
+};
+
+/** Returns the last `dayCount` calendar days, ending with the whole of today. */
+export function getReportPeriod(
+  dayCount: number,
+  venueTime: VenueTime,
+): ReportPeriod {
+  const { timeZone } = venueTime;
+  const today = getToday(venueTime);
+  const firstDate = addCalendarDays(today, 1 - dayCount);
+  return {
+    days: listCalendarDates(firstDate, dayCount).map((date) => ({
+      date,
+      ...getDayRange(date, timeZone),
+    })),
+    bounds: {
+      startMs: getDayRange(firstDate, timeZone).startMs,
+      endMs: getDayRange(today, timeZone).endMs,
+    },
+  };
 }
 
 /** Sums the parts of `ranges` that lie within `bounds`, in elapsed minutes. */

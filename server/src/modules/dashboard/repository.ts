@@ -4,11 +4,8 @@ import type {
   SalesDay,
 } from "@hotcue/core/api/dashboard";
 import { MAX_DURATION_MINUTES } from "@hotcue/core/rules/bookingSlots";
-import {
-  createPeriod,
-  getDayRange,
-  type Period,
-} from "@hotcue/core/time/periods";
+import { createPeriod, type Period } from "@hotcue/core/time/periods";
+import type { ReportPeriod } from "@hotcue/core/rules/dashboard";
 import { MINUTE_MS } from "@hotcue/core/time/units";
 import { shiftInstant } from "@hotcue/core/time/venueTime";
 import type { ScanKind } from "@hotcue/core/model";
@@ -25,6 +22,7 @@ import {
   type SQL,
 } from "drizzle-orm";
 import { union, type PgColumn } from "drizzle-orm/pg-core";
+import { sumWhere } from "../../db/aggregates.ts";
 import type { Executor } from "../../db/database.ts";
 import { bookings, studios } from "../../db/schema/bookings.ts";
 import { unlockLogs } from "../../db/schema/doors.ts";
@@ -95,33 +93,37 @@ export function listFailedRefundGroups(
     .limit(MAX_REFUND_GROUP_COUNT);
 }
 
-/** Returns one row for each of `dates`. Orders in a currency other than `currency` add tickets but no revenue. */
+/** Returns one row for each of `days`. Orders in a currency other than `currency` add tickets but no revenue. */
 export async function listSalesDays(
   executor: Executor,
-  dates: string[],
-  { timeZone, currency }: { timeZone: string; currency: string },
+  { days, bounds }: ReportPeriod,
+  currency: string,
 ): Promise<SalesDay[]> {
-  const days = dates.map((date) => ({
+  const dayStarts = days.map((day) => createPeriod(day).startsAt);
+  const rows = await executor
+    .select({
+      dayIndex:
+        sql<number>`width_bucket(${orders.createdAt}, ${sql.param(dayStarts)}::timestamptz[]) - 1`.as(
+          "day_index",
+        ),
+      paidTicketCount: sumWhere(orders.quantity, gt(orders.amountCents, 0)),
+      freeTicketCount: sumWhere(orders.quantity, eq(orders.amountCents, 0)),
+      revenueCents: sumWhere(orders.amountCents, eq(orders.currency, currency)),
+    })
+    .from(orders)
+    .where(
+      and(
+        eq(orders.state, "paid"),
+        buildPeriodCondition(orders.createdAt, createPeriod(bounds)),
+      ),
+    )
+    .groupBy(({ dayIndex }) => dayIndex);
+  return days.map(({ date }, dayIndex) => ({
     date,
-    ...createPeriod(getDayRange(date, timeZone)),
-  }));
-  const { rows } = await executor.execute<
-    Omit<SalesDay, "revenueCents"> & { revenueCents: string }
-  >(sql`
-    select days.date, sales.*
-    from json_to_recordset(${JSON.stringify(days)}) as days (date text, "startsAt" timestamptz, "endsAt" timestamptz),
-    lateral (
-      select
-        coalesce(sum(quantity) filter (where amount_cents > 0), 0)::int as "paidTicketCount",
-        coalesce(sum(quantity) filter (where amount_cents = 0), 0)::int as "freeTicketCount",
-        coalesce(sum(amount_cents) filter (where currency = ${currency}), 0) as "revenueCents"
-      from ${orders}
-      where state = 'paid' and created_at >= days."startsAt" and created_at < days."endsAt"
-    ) as sales
-    order by days.date`);
-  return rows.map((row) => ({
-    ...row,
-    revenueCents: Number(row.revenueCents),
+    paidTicketCount: 0,
+    freeTicketCount: 0,
+    revenueCents: 0,
+    ...rows.find((row) => row.dayIndex === dayIndex),
   }));
 }
 

@@ -2,15 +2,11 @@ import type { dashboardEndpoints, StudioUse } from "@hotcue/core/api/dashboard";
 import type { EndpointResponse } from "@hotcue/core/api/endpoint";
 import {
   getOperatingDayRange,
+  getReportPeriod,
   sumOverlapMinutes,
+  type ReportPeriod,
 } from "@hotcue/core/rules/dashboard";
-import { addCalendarDays, listCalendarDates } from "@hotcue/core/time/calendar";
-import {
-  createPeriod,
-  getDayRange,
-  parsePeriod,
-} from "@hotcue/core/time/periods";
-import { getToday } from "@hotcue/core/time/venueTime";
+import { createPeriod, parsePeriod } from "@hotcue/core/time/periods";
 import { getVenueTime, type AppContext } from "../../context.ts";
 import { studioRepository } from "../studios/repository.ts";
 import {
@@ -32,17 +28,9 @@ export async function getOverview(
 }
 
 async function getStudioUse(
-  { database, config }: AppContext,
-  dates: string[],
+  { database }: AppContext,
+  { days, bounds }: ReportPeriod,
 ): Promise<StudioUse> {
-  const days = dates.map((date) => ({
-    date,
-    ...getDayRange(date, config.venue.timeZone),
-  }));
-  const bounds = {
-    startMs: Math.min(...days.map((day) => day.startMs)),
-    endMs: Math.max(...days.map((day) => day.endMs)),
-  };
   const [currentStudios, bookedPeriods] = await Promise.all([
     studioRepository.listAll(database),
     listBookedPeriods(database, createPeriod(bounds)),
@@ -75,14 +63,10 @@ export async function getActivity(
   context: AppContext,
   dayCount: number,
 ): Promise<EndpointResponse<typeof dashboardEndpoints.getActivity>> {
-  const today = getToday(getVenueTime(context));
-  const dates = listCalendarDates(
-    addCalendarDays(today, 1 - dayCount),
-    dayCount,
-  );
+  const period = getReportPeriod(dayCount, getVenueTime(context));
   const [salesDays, studioUse] = await Promise.all([
-    listSalesDays(context.database, dates, context.config.venue),
-    getStudioUse(context, dates),
+    listSalesDays(context.database, period, context.config.venue.currency),
+    getStudioUse(context, period),
   ]);
   return { salesDays, studioUse };
 }

@@ -3,6 +3,7 @@ import type { JobCounts } from "@hotcue/core/api/status";
 import { and, desc, eq, gt, inArray, sql, type SQL } from "drizzle-orm";
 import { jsonb, pgSchema, text, uuid } from "drizzle-orm/pg-core";
 import type PgBoss from "pg-boss";
+import { countWhere } from "../../db/aggregates.ts";
 import { column } from "../../db/columns.ts";
 import {
   getOnlyRow,
@@ -28,9 +29,7 @@ const jobs = pgSchema("pgboss").table("job", {
 export type JobRow = typeof jobs.$inferSelect;
 
 function countStates(...states: JobState[]): SQL<number> {
-  return sql`count(*) filter (where ${inArray(jobs.state, states)})`.mapWith(
-    Number,
-  );
+  return countWhere(inArray(jobs.state, states));
 }
 
 function buildFailedCondition(queueNames: string[]): SQL | undefined {

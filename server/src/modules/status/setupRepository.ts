@@ -11,11 +11,15 @@ type SetupProgress = Record<SetupStep, boolean>;
 export async function getSetupProgress(
   executor: Executor,
 ): Promise<SetupProgress> {
+  // The status condition lets an index skip the pending users.
   const { rows } = await executor.execute<SetupProgress>(sql`
     select
       exists (select from ${doors} where archived_at is null) as doors,
       exists (select from ${tiers} where archived_at is null) as tiers,
       exists (select from ${studios} where archived_at is null) as studios,
-      exists (select from ${users} where role = 'member' and tier_id is not null and deleted_at is null) as members`);
+      exists (
+        select from ${users}
+        where status in ('active', 'suspended', 'expired') and role = 'member' and tier_id is not null and deleted_at is null
+      ) as members`);
   return getOnlyRow(rows);
 }
