@@ -18,6 +18,8 @@ const failedJobSchema = z.object({
   label: z.string(),
   failedAt: z.string(),
   failureMessage: z.string(),
+  /** False for a refund, which is owed until it succeeds. */
+  isDismissible: z.boolean(),
 });
 export type FailedJob = z.output<typeof failedJobSchema>;
 

@@ -4,9 +4,10 @@ import { formatCount } from "@hotcue/core/labels";
 import type { AppContext } from "../../context.ts";
 import type { Transaction } from "../../db/database.ts";
 import { mapPage } from "../../db/paging.ts";
-import { requireRecord } from "../../http/refusal.ts";
+import { RefusalError, requireRecord } from "../../http/refusal.ts";
 import { runAuditedTransaction } from "../audit/auditedTransaction.ts";
 import { JOB_DEFINITIONS } from "../jobs.ts";
+import { refundPaymentJob } from "../orders/refundJob.ts";
 import {
   countJobs,
   deleteFailedJobs,
@@ -36,6 +37,7 @@ function serializeFailedJob(job: JobRow): FailedJob {
     failureMessage:
       job.output?.message ??
       "It took too long, or the server stopped while it ran.",
+    isDismissible: job.name !== refundPaymentJob.name,
   };
 }
 
@@ -132,8 +134,13 @@ export function dismissJob(
     context,
     admin,
     async (transaction, recordChange) => {
-      const job = await deleteFailedJob(transaction, jobId);
-      await recordChange(`Dismissed the failed job “${getJobLabel(job)}”`);
+      const job = serializeFailedJob(await deleteFailedJob(transaction, jobId));
+      if (!job.isDismissible)
+        throw new RefusalError(409, {
+          code: "job_not_dismissible",
+          message: "A refund can't be dismissed. Retry it instead.",
+        });
+      await recordChange(`Dismissed the failed job “${job.label}”`);
     },
   );
 }

@@ -12,6 +12,7 @@ import type { TestServer } from "../../../../test/support/testServer.ts";
 import { buyTickets } from "../../../../test/support/ticketing.ts";
 import { sendReceiptJob } from "../orders/mailJobs.ts";
 import { schedulePaymentPollsJob } from "../orders/pollingJobs.ts";
+import { refundPaymentJob } from "../orders/refundJob.ts";
 
 const EMPTY_SUMMARY = {
   waitingCount: 0,
@@ -69,6 +70,7 @@ test("a receipt goes from waiting to retrying to failed, and Retry delivers it",
     label: "Receipt e-mail",
     failedAt: expect.stringMatching(/^\d{4}-.*Z$/),
     failureMessage: "Mailbox [address] is full",
+    isDismissible: true,
   });
 
   sendMail.mockRestore();
@@ -123,6 +125,22 @@ test("retrying all jobs skips a dismissed one", async ({ server }) => {
 
   expect(server.mailer.messages).toHaveLength(2);
   expect(await getSummary()).toEqual(EMPTY_SUMMARY);
+});
+
+test("a failed refund cannot be dismissed", async ({ server }) => {
+  const { sendRequest, listItems } = await createScenario(server);
+  const jobId = await createFailedJob(server.context, refundPaymentJob, {
+    orderId: randomUUID(),
+  });
+
+  const { statusCode } = await sendRequest(
+    `DELETE /admin/failed-jobs/${jobId}`,
+  );
+
+  expect(statusCode).toBe(409);
+  expect(await listItems("failed-jobs")).toMatchObject([
+    { id: jobId, isDismissible: false },
+  ]);
 });
 
 test("failed jobs are paged newest first, and an expired job has a cause", async ({

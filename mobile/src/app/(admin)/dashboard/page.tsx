@@ -51,7 +51,6 @@ export default function DashboardPage(): ReactElement {
   );
   return (
     <Screen title="Dashboard" width="wide">
-      <SetupChecklist />
       <QueryState
         query={{
           data: overviewQuery.data,
@@ -65,6 +64,7 @@ export default function DashboardPage(): ReactElement {
               failedRefunds={failedRefunds}
               jobSummary={jobSummaryQuery.data}
             />
+            <SetupChecklist />
             <CardColumns>
               <ArrivalsCard arrivals={arrivals} />
               <MembersCard query={userCountsQuery} />

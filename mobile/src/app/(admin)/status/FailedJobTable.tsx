@@ -1,6 +1,7 @@
 import { statusEndpoints, type FailedJob } from "@hotcue/core/api/status";
 import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import Button from "@/src/components/Button";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
 import DataTable from "@/src/components/DataTable";
@@ -8,6 +9,7 @@ import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
 import IconButton from "@/src/components/IconButton";
 import QueryState from "@/src/components/QueryState";
+import { spacing } from "@/src/constants/layout";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useVenueTime } from "@/src/lib/useVenueTime";
@@ -42,18 +44,21 @@ export default function FailedJobTable({
   function renderActions(job: FailedJob): ReactElement {
     return (
       <>
+        {job.isDismissible && (
+          <IconButton
+            icon="trash-2"
+            label={`Dismiss ${job.label}`}
+            color="danger"
+            onPress={() => setJobToDismiss(job)}
+          />
+        )}
         <Button
           label="Retry"
           accessibilityLabel={`Retry ${job.label}`}
-          variant="secondary"
+          variant="link"
+          style={styles.retryButton}
           isOnlineOnly
           onPress={() => retryMutation.mutateAsync({ params: { id: job.id } })}
-        />
-        <IconButton
-          icon="trash-2"
-          label={`Dismiss ${job.label}`}
-          color="danger"
-          onPress={() => setJobToDismiss(job)}
         />
       </>
     );
@@ -88,3 +93,7 @@ export default function FailedJobTable({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  retryButton: { paddingHorizontal: spacing.sm },
+});

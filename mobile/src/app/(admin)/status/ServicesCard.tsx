@@ -22,6 +22,11 @@ const STATE_BADGES: Record<ServiceState, ComponentProps<typeof Badge>> = {
   not_configured: { label: "Not set up", tone: "neutral" },
 };
 
+const REMEDIES = {
+  failing: "Check that the service is running, then these server settings:",
+  not_configured: "To turn this on, add these server settings and restart:",
+};
+
 /** The title of each service, and what each state means for the venue. */
 const SERVICE_TEXTS: Record<
   ServiceStatus["name"],
@@ -60,7 +65,6 @@ function renderService({
   failureMessage,
 }: ServiceStatus): ReactElement {
   const texts = SERVICE_TEXTS[name];
-  const settingList = settingNames.join(", ");
   return (
     <View
       key={name}
@@ -71,17 +75,12 @@ function renderService({
       <ListRow title={texts.title} subtitle={texts[state]}>
         <Badge {...STATE_BADGES[state]} />
       </ListRow>
-      {state === "failing" && (
-        <Notice
-          tone="danger"
-          message={`${failureMessage}\nCheck that the service is running, then these server settings: ${settingList}.`}
-        />
-      )}
-      {state === "not_configured" && (
-        <Notice
-          tone="info"
-          message={`To turn this on, add these server settings and restart: ${settingList}.`}
-        />
+      <Notice tone="danger" message={failureMessage} />
+      {state !== "connected" && (
+        <AppText variant="secondary" selectable>
+          {`${REMEDIES[state]} `}
+          <AppText variant="label">{settingNames.join(", ")}</AppText>
+        </AppText>
       )}
     </View>
   );
