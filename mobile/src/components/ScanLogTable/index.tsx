@@ -7,8 +7,8 @@ import Badge from "@/src/components/Badge";
 import type { Column } from "@/src/components/DataTable/types";
 import LogTable from "@/src/components/LogTable";
 import AnnotatedCell from "@/src/components/LogTable/AnnotatedCell";
+import { SCAN_COLOR_TONES } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
-import { SCAN_COLOR_TONES } from "@/src/lib/scanner/scanText";
 
 const COLUMNS: Column<ScanLog>[] = [
   { title: "Name", renderCell: (log) => log.displayName ?? "Unknown code" },
