@@ -164,3 +164,27 @@ test("Home finds a payment whose webhook never arrived", async ({
   await expect(getButton(page, "My tickets · 2")).toBeVisible();
   await expect(getVisibleText(page, /Seats held for/)).toBeHidden();
 });
+
+test("an app that is restored from the back/forward cache shows the order's outcome", async ({
+  server,
+  openApp,
+}) => {
+  const event = await createTestEvent(server);
+  const member = await createTestMember(server);
+  const page = await openApp(member, { path: `/events/${event.id}` });
+  // Playwright disables that cache; a 204 response likewise keeps the document alive.
+  await page.route("**/dev/payments/*", (route) =>
+    route.fulfill({ status: 204 }),
+  );
+  await Promise.all([
+    page.waitForRequest("**/dev/payments/*"),
+    clickIdleButton(page, /^Pay/),
+  ]);
+  chargeCard(server, (await server.database.select().from(orders))[0]);
+
+  await page.evaluate(() =>
+    dispatchEvent(new PageTransitionEvent("pageshow", { persisted: true })),
+  );
+
+  await expect(getVisibleText(page, /You paid \$15.00/)).toBeVisible();
+});
