@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { runCommand } from "./command.ts";
 import { parseConfig } from "./config.ts";
 import { migrateDatabase } from "./db/migrate.ts";
@@ -30,15 +29,17 @@ await runCommand(async () => {
   if (!config.push)
     logger.info("PUSH_API_URL is not set: notifications are sent by e-mail");
 
+  // Registered before the first request can arrive, and never removed: npm forwards a terminal's SIGINT, so it arrives twice.
+  const shutdownRequest = new Promise((resolve) => {
+    process.on("SIGINT", resolve).on("SIGTERM", resolve);
+  });
   const server = await startServer(context, {
     webDirectory: WEB_BUILD_DIRECTORY,
   });
 
-  // The listeners stay registered: npm forwards a terminal's SIGINT, so it arrives twice.
-  const shutdown = new AbortController();
-  for (const signalName of ["SIGINT", "SIGTERM"])
-    process.on(signalName, () => shutdown.abort());
-  await once(shutdown.signal, "abort");
+  logger.info("ready");
+
+  await shutdownRequest;
   logger.info("shutting down");
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
   await server.stop();
