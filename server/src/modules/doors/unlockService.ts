@@ -94,7 +94,14 @@ async function openDoorOnce(
       openDoorOnce(context, userId, door)
     );
   const response = await sendLockCommand(context, door);
-  await completeUnlockLog(context.database, logId, response);
+  // The door may be open by now, so the member gets the lock's answer even if it cannot be stored.
+  await completeUnlockLog(context.database, logId, response).catch(
+    (error: unknown) =>
+      context.logger.error(
+        { err: error, logId, result: response.result },
+        "unlock result not stored",
+      ),
+  );
   return response;
 }
 
