@@ -27,6 +27,7 @@ import { listTicketHolderIds } from "../tickets/repository.ts";
 import { sendTimeChangeJob } from "./jobs.ts";
 import { insertEvent, updateEventRow, type EventRow } from "./repository.ts";
 import { getEvent } from "./service.ts";
+import { hasUnsettledRefund } from "./totalsRepository.ts";
 
 const FIELD_LABELS = {
   title: "title",
@@ -182,6 +183,13 @@ export function archiveEvent(
         code: "event_has_tickets",
         message:
           "People hold tickets for this event. Cancel it first, which refunds and tells them.",
+      });
+    }
+    if (await hasUnsettledRefund(transaction, eventId)) {
+      throw new RefusalError(409, {
+        code: "event_has_open_refunds",
+        message:
+          "Some refunds for this event haven't gone through yet. You can remove it once they have.",
       });
     }
     if (isOpen) await stopSales(change);

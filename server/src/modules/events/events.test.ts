@@ -213,6 +213,9 @@ test("cancelling stops sales, refunds the buyer and tells every holder once", as
       succeeded: 0,
       failed: 0,
     });
+    expect((await sendAdminRequest("DELETE")).code).toBe(
+      "event_has_open_refunds",
+    );
   });
 
   expect(

@@ -25,9 +25,7 @@ export type EventWithSeats = EventRow & { seatsLeft: number };
 type EventValues = typeof events.$inferInsert;
 
 /** Counts unexpired holds instead of reading `held`, so that the result needs no background job. */
-export function buildSeatsLeftExpression(
-  now: string | Placeholder,
-): SQL<number> {
+function buildSeatsLeftExpression(now: string | Placeholder): SQL<number> {
   return sql`events.capacity - events.sold - (
     select coalesce(sum(hold.quantity), 0)::int from orders hold
     where hold.event_id = events.id and hold.state = 'pending' and hold.hold_expires_at > ${now})`;

@@ -4,6 +4,7 @@ import {
   eq,
   isNotNull,
   isNull,
+  ne,
   sql,
   type SQL,
   type SQLWrapper,
@@ -59,4 +60,15 @@ export async function getEventTotals(
     ),
   ]);
   return { ...getOnlyRow(orderTotals), checkedInCount };
+}
+
+export async function hasUnsettledRefund(
+  executor: Executor,
+  eventId: string,
+): Promise<boolean> {
+  const isUnsettled = and(
+    eq(orders.eventId, eventId),
+    ne(orders.refundState, "succeeded"),
+  );
+  return (await executor.$count(orders, isUnsettled)) > 0;
 }
