@@ -16,7 +16,11 @@ import {
 } from "../../http/refusal.ts";
 import { runAuditedTransaction } from "../audit/auditedTransaction.ts";
 import type { SessionUser } from "../auth/sessionRepository.ts";
-import { findOrCreateUser, updateUserRow } from "../users/repository.ts";
+import {
+  findOrCreateUser,
+  lockUser,
+  updateUserRow,
+} from "../users/repository.ts";
 import { createFreeOrder } from "./fulfilmentService.ts";
 import { requirePaymentGateway } from "./paymentGatewayCall.ts";
 import { refundOrders, retryRefund } from "./refundService.ts";
@@ -53,12 +57,17 @@ export async function refundOrder(
   admin: SessionUser,
   orderId: string,
 ): Promise<AdminOrder> {
-  const { eventId, paymentIntentId } = await getAdminOrder(context, orderId);
+  const { userId, eventId, paymentIntentId } = await getAdminOrder(
+    context,
+    orderId,
+  );
   if (paymentIntentId) requirePaymentGateway(context);
   await runAuditedTransaction(
     context,
     admin,
     async (transaction, recordChange) => {
+      // Otherwise the audit entry's foreign key locks the buyer after the tickets, which deadlocks with a change of address.
+      await lockUser(transaction, userId);
       const event = await lockEvent(
         transaction,
         eventId,
