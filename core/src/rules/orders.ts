@@ -1,14 +1,18 @@
 import { formatCount } from "../labels.ts";
 import type { OrderState, Refusal, UserStatus } from "../model.ts";
-import { MINUTE_MS } from "../time/units.ts";
+import { MINUTE_MS, SECOND_MS } from "../time/units.ts";
 import { shiftInstant } from "../time/venueTime.ts";
 import { validateEventOpen, type EventLifetime } from "./events.ts";
 
 export const SEAT_HOLD_MINUTES = 10;
 const MAX_FREE_TICKET_COUNT = 10;
+/** Longer than the app waits for the response that carries the checkout URL. */
+const CHECKOUT_START_TIMEOUT_MS = 20 * SECOND_MS;
 
 export const HOLD_EXPIRED_MESSAGE = `We held your seats for ${SEAT_HOLD_MINUTES} minutes and got no payment, so they were released.`;
 export const PAYMENT_CANCELLED_MESSAGE = "The payment was cancelled.";
+export const CHECKOUT_FAILED_MESSAGE =
+  "The payment could not be started. You were not charged.";
 
 export type OrderHold = { state: OrderState; holdExpiresAt: string | null };
 
@@ -22,6 +26,18 @@ export function getOrderState(
     Date.parse(holdExpiresAt) <= now.getTime()
     ? "failed"
     : state;
+}
+
+/** Returns true for a pending order that has no payment page and will not get one. */
+export function isCheckoutAbandoned(
+  order: { state: OrderState; checkoutUrl: string | null; createdAt: string },
+  now: Date,
+): boolean {
+  return (
+    order.state === "pending" &&
+    order.checkoutUrl === null &&
+    now.getTime() - Date.parse(order.createdAt) > CHECKOUT_START_TIMEOUT_MS
+  );
 }
 
 /** A replacement inherits the expiry of an unexpired hold, so that reordering cannot extend it. */

@@ -1,3 +1,7 @@
+import {
+  CHECKOUT_FAILED_MESSAGE,
+  isCheckoutAbandoned,
+} from "@hotcue/core/rules/orders";
 import { decidePaymentOutcome } from "@hotcue/core/rules/paymentOutcome";
 import type { IncomingHttpHeaders } from "node:http";
 import type { AppContext } from "../../context.ts";
@@ -70,12 +74,13 @@ export async function applyPayment(
 }
 
 /** Reads the order's payment from the processor and applies it. */
-export async function synchronizePayment(
+async function synchronizePayment(
   context: AppContext,
   order: OrderRow,
 ): Promise<void> {
   const { paymentIntentId } = order;
   if (!paymentIntentId) return;
+  await failAbandonedCheckout(context, order);
   await applyPayment(
     context,
     order,
@@ -125,6 +130,15 @@ export function failPendingOrder(
       { state: "failed", failureMessage },
     );
   });
+}
+
+/** Releases the seats of an order whose request ended, such as by a crash, before it stored a checkout URL. */
+export async function failAbandonedCheckout(
+  context: AppContext,
+  order: OrderRow,
+): Promise<void> {
+  if (isCheckoutAbandoned(order, context.clock.getCurrentTime()))
+    await failPendingOrder(context, order, CHECKOUT_FAILED_MESSAGE);
 }
 
 /** A rejection gives a 5xx response, after which the processor delivers the webhook again. */

@@ -1,7 +1,10 @@
 import type { Order, OrderInput } from "@hotcue/core/api/orders";
 import type { Page } from "@hotcue/core/api/paging";
 import { formatCount } from "@hotcue/core/labels";
-import { PAYMENT_CANCELLED_MESSAGE } from "@hotcue/core/rules/orders";
+import {
+  CHECKOUT_FAILED_MESSAGE,
+  PAYMENT_CANCELLED_MESSAGE,
+} from "@hotcue/core/rules/orders";
 import { setTimeout as delay } from "node:timers/promises";
 import type { AppContext } from "../../context.ts";
 import { RefusalError, requireRecord } from "../../http/refusal.ts";
@@ -12,6 +15,7 @@ import { callPaymentGateway } from "./paymentGatewayCall.ts";
 import {
   applyPayment,
   cancelPayment,
+  failAbandonedCheckout,
   failPendingOrder,
   trySynchronizePayment,
 } from "./paymentService.ts";
@@ -47,6 +51,7 @@ async function waitForCheckoutUrl(
       pollIndex === CHECKOUT_URL_POLL_COUNT
     )
       return order;
+    await failAbandonedCheckout(context, order);
     await delay(CHECKOUT_URL_POLL_INTERVAL_MS);
   }
 }
@@ -68,11 +73,7 @@ async function startPayment(
   const { checkoutUrl } = await callPaymentGateway(context, (gateway) =>
     gateway.createPaymentIntent(request),
   ).catch(async (error: unknown) => {
-    await failPendingOrder(
-      context,
-      order,
-      "The payment could not be started. You were not charged.",
-    );
+    await failPendingOrder(context, order, CHECKOUT_FAILED_MESSAGE);
     throw error;
   });
   return serializeOrder(context, {
