@@ -3,6 +3,7 @@ import {
   runInTransaction,
   type Transaction,
 } from "@hotcue/server/db/database";
+import { createLogger } from "@hotcue/server/logger";
 import { sql } from "drizzle-orm";
 import { expect } from "vitest";
 import type { TestServer } from "./testServer.ts";
@@ -35,7 +36,7 @@ async function waitForBlockedSessions(
  * runs `whileBlocked`, commits and returns the responses.
  */
 export async function runBehindLock<Responses>(
-  server: TestServer,
+  server: Pick<TestServer, "database">,
   {
     acquireLocks,
     startRequests,
@@ -44,8 +45,8 @@ export async function runBehindLock<Responses>(
   }: BarrierOptions<Responses>,
 ) {
   const database = connectDatabase(
-    server.context.config.databaseUrl,
-    server.context.logger,
+    server.database.$client.options.connectionString,
+    createLogger("silent"),
   );
   let responses: Promise<Responses>;
   try {

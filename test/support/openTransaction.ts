@@ -5,7 +5,7 @@ import {
 } from "@hotcue/server/db/database";
 import { expect } from "vitest";
 
-async function hasBlockedQuery(database: Database) {
+export async function hasBlockedQuery(database: Database) {
   const { rowCount } = await database.$client.query(
     "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
   );

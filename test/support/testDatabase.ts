@@ -12,7 +12,7 @@ function getDatabaseUrl(databaseName: string) {
   return url.href;
 }
 
-async function runMaintenanceQuery(text: string) {
+export async function runMaintenanceQuery(text: string) {
   const client = new Client({ connectionString: getDatabaseUrl("postgres") });
   await client.connect();
   try {
@@ -21,6 +21,8 @@ async function runMaintenanceQuery(text: string) {
     await client.end();
   }
 }
+
+export type TestDatabase = Awaited<ReturnType<typeof createDatabase>>;
 
 async function createDatabase(templateName: string) {
   const name = `hotcue_test_${randomBytes(6).toString("hex")}`;

@@ -16,8 +16,40 @@ const VIOLATION_QUERIES = {
     select subject_id from scan_logs where result = 'ok' and kind <> 'member' group by subject_id having count(*) > 1`,
 };
 
-export async function expectTicketingInvariants(pool: Pool) {
-  for (const [invariant, query] of Object.entries(VIOLATION_QUERIES)) {
+/** `extraQueries` maps further invariants to queries that select their violations. */
+export async function expectTicketingInvariants(
+  pool: Pool,
+  extraQueries: Record<string, string> = {},
+) {
+  const queries = { ...VIOLATION_QUERIES, ...extraQueries };
+  for (const [invariant, query] of Object.entries(queries)) {
     expect((await pool.query(query)).rows, invariant).toEqual([]);
   }
+}
+
+/** Asserts that the processor keeps exactly the amount of each paid order, and nothing else. */
+export async function expectChargesMatchOrders(
+  pool: Pool,
+  payments: {
+    id: string;
+    status: string;
+    amountCents: number;
+    refundedCents: number;
+  }[],
+) {
+  const { rows } = await pool.query(
+    "select payment_intent_id, amount_cents from orders where state = 'paid' and amount_cents > 0",
+  );
+  const keptAmounts = payments
+    .filter(
+      ({ status, amountCents, refundedCents }) =>
+        status === "succeeded" && refundedCents !== amountCents,
+    )
+    .map(({ id, amountCents, refundedCents }) => [
+      id,
+      amountCents - refundedCents,
+    ]);
+  expect(Object.fromEntries(keptAmounts)).toEqual(
+    Object.fromEntries(rows.map(Object.values)),
+  );
 }
