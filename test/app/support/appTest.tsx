@@ -1,6 +1,5 @@
 import { act, cleanup, render } from "@testing-library/react-native";
 import axios from "axios";
-import { setTimeout as delay } from "node:timers/promises";
 import { AppState, Linking, type AppStateStatus } from "react-native";
 import { startPushService } from "@/src/lib/device/pushService";
 import { SESSION_TOKEN_KEY } from "@/src/lib/secretStore";
@@ -11,13 +10,10 @@ import { DEFAULT_TEST_TIME, toInstant } from "../../support/venueTime.ts";
 import { emitNetInfoState } from "../mocks/netInfo.ts";
 import { device } from "./device.ts";
 
-const CACHE_WRITE_DELAY_MS = 300;
-
 const getSystemTimeMs = Date.now;
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
 let unmountApp: (() => void) | undefined;
 
-// Never reset: the cache's write throttle waits out any backward step of `Date.now`.
 let clockOffsetMs = 0;
 Date.now = () => getSystemTimeMs() + clockOffsetMs;
 
@@ -28,6 +24,7 @@ axios.defaults.proxy = false;
 export let server: StandIn;
 
 beforeEach(async () => {
+  clockOffsetMs = 0;
   AppState.currentState = "active";
   jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
     appStateListeners.add(listener);
@@ -40,8 +37,6 @@ beforeEach(async () => {
 afterEach(async () => {
   await cleanup();
   await server.stopServer();
-  // A throttled cache write must not reach the storage of the next test.
-  await delay(CACHE_WRITE_DELAY_MS);
 });
 
 /** Sets the stand-in's clock, which runs on from there. The app adopts it with its next profile request. */

@@ -52,9 +52,17 @@ test("stores no admin data, search results or secrets", async () => {
   expect(await listDataAfterRestart()).toEqual([{ items: [{ id: "1" }] }]);
 });
 
-test("evicts by age relative to the newest entry, not by time spent offline", async () => {
+test("evicts by age at the latest response, not by time spent offline", async () => {
   await fetchQuery(doorEndpoints.list, () => "doors");
   await jest.advanceTimersByTimeAsync(15 * DAY_MS);
   await fetchQuery(meEndpoints.get, () => "profile");
   expect(await listDataAfterRestart(20 * DAY_MS)).toEqual(["profile"]);
+});
+
+test("keeps fetching and writing after the device clock is set back", async () => {
+  await fetchQuery(doorEndpoints.list, () => "doors");
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  jest.setSystemTime(Date.now() - 30 * DAY_MS);
+  await fetchQuery(doorEndpoints.list, () => "newer doors");
+  expect(await listDataAfterRestart()).toEqual(["newer doors"]);
 });

@@ -1,27 +1,26 @@
 import { DAY_MS } from "@hotcue/core/time/units";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import type { Query } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
+  type Persister,
 } from "@tanstack/react-query-persist-client";
 import { queryClient } from "@/src/lib/api/queryClient";
 
 /** Increment when a cached response changes shape; a cache of another version is discarded. */
 const CACHE_VERSION = "1";
-const WRITE_THROTTLE_MS = 250;
-/** Measured from the newest entry, so that time spent offline evicts nothing. */
+const STORAGE_KEY = "hotcue.queryCache";
+/** The responses that arrive within this delay share one write. */
+const WRITE_DELAY_MS = 100;
+/** Applied on a write, which only a response causes, so that time spent offline evicts nothing. */
 const RETENTION_MS = 14 * DAY_MS;
 const SECRET_PROPERTY_PATTERN = /secret$/i;
 
 function serializeCache(client: PersistedClient): string {
-  const { queries } = client.clientState;
-  const newestUpdateMs = Math.max(
-    ...queries.map(({ state }) => state.dataUpdatedAt),
-  );
-  const retainedQueries = queries
-    .filter(({ state }) => newestUpdateMs - state.dataUpdatedAt < RETENTION_MS)
+  const retainedQueries = client.clientState.queries
+    .filter(({ state }) => Date.now() - state.dataUpdatedAt < RETENTION_MS)
     .map((query) => ({
       ...query,
       state: {
@@ -38,14 +37,28 @@ function serializeCache(client: PersistedClient): string {
   );
 }
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: "hotcue.queryCache",
-  throttleTime: WRITE_THROTTLE_MS,
-  serialize: serializeCache,
-});
+// TanStack's AsyncStorage persister throttles with `Date.now`, so it stops writing when the device clock is set back.
+const persister: Persister = {
+  persistClient: (client) =>
+    AsyncStorage.setItem(STORAGE_KEY, serializeCache(client)),
+  restoreClient: async () => {
+    const text = await AsyncStorage.getItem(STORAGE_KEY);
+    return text === null ? undefined : (JSON.parse(text) as PersistedClient);
+  },
+  removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
+};
 
-const persistOptions = { queryClient, persister, buster: CACHE_VERSION };
+// The default predicate drops a query whose latest refetch failed, which would empty the cache offline.
+function isPersistedQuery({ meta, state }: Query): boolean {
+  return meta?.isPersisted === true && state.data !== undefined;
+}
+
+const persistOptions = {
+  queryClient,
+  persister,
+  buster: CACHE_VERSION,
+  dehydrateOptions: { shouldDehydrateQuery: isPersistedQuery },
+};
 
 export async function restoreOfflineCache(): Promise<void> {
   // The library discards an unreadable cache before it rejects.
@@ -57,14 +70,26 @@ export async function restoreOfflineCache(): Promise<void> {
 
 /** Writes queries with `meta.isPersisted` to storage until the returned function is called. */
 export function startOfflineCacheWrites(): () => void {
-  return persistQueryClientSubscribe({
-    ...persistOptions,
-    dehydrateOptions: {
-      // The default predicate drops a query whose latest refetch failed, which would empty the cache offline.
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined,
-    },
+  let writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function writeCache(): void {
+    writeTimer = undefined;
+    // After a failure the previous copy stays, and the next response writes again.
+    persistQueryClientSave(persistOptions).catch(() => undefined);
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (
+      event.type === "updated" &&
+      event.action.type === "success" &&
+      isPersistedQuery(event.query as Query)
+    )
+      writeTimer ??= setTimeout(writeCache, WRITE_DELAY_MS);
   });
+  return () => {
+    unsubscribe();
+    clearTimeout(writeTimer);
+  };
 }
 
 export async function clearOfflineCache(): Promise<void> {

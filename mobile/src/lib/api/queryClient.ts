@@ -8,7 +8,13 @@ export const API_QUERY_SCOPE = "api";
 // connection, so that no write is queued and sent later.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: "always", retry: false, gcTime: Infinity },
+    queries: {
+      networkMode: "always",
+      retry: false,
+      gcTime: Infinity,
+      // With 0, data stays fresh while its update time is in the future, as after the device clock is set back.
+      staleTime: -Infinity,
+    },
     mutations: { networkMode: "always", retry: false, gcTime: SECOND_MS },
   },
 });
