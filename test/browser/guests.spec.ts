@@ -92,6 +92,8 @@ test("swiping a pass asks before revoking it, and the pass still counts", async 
   await createTestGuestPass(server, { hostId: host.id });
   const page = await openApp(host, { path: "/guests" });
   const card = page.getByRole("group", { name: "Pass for Noor Haddad" });
+  // The swipe's own label is mounted once its module has loaded.
+  await expect(page.getByText("Revoke", { exact: true })).toHaveCount(2);
 
   await card.hover({ position: { x: 260, y: 8 } });
   const { x, y } = await card.boundingBox();

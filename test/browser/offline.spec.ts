@@ -57,3 +57,17 @@ test("a device that is 90 s fast shows a valid code offline after one sync", asy
     ),
   ).toBe("valid");
 });
+
+test("the Guests tab opens offline, with Invite disabled", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createTestMember(server));
+  await expect(getButton(page, "Show card")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.getByRole("tab", { name: "Guests" }).click();
+
+  await expect(page.getByRole("heading", { name: "Guests" })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Invite/ })).toBeDisabled();
+});

@@ -1,13 +1,14 @@
-import EventsPage from "@/src/app/(member)/events/page";
-import SchedulePage from "@/src/app/(member)/schedule/page";
-import TicketsPage from "@/src/app/(member)/tickets/page";
 import BookingsPage from "@/src/app/(member)/bookings/page";
-import EventDetailPage from "@/src/app/(member)/eventDetail/page";
-import OrderPage from "@/src/app/(member)/order/page";
 import CardPage from "@/src/app/(member)/card/page";
 import DoorsPage from "@/src/app/(member)/doors/page";
+import EventDetailPage from "@/src/app/(member)/eventDetail/page";
+import EventsPage from "@/src/app/(member)/events/page";
+import GuestsPage from "@/src/app/(member)/guests/page";
 import HomePage from "@/src/app/(member)/home/page";
+import OrderPage from "@/src/app/(member)/order/page";
+import SchedulePage from "@/src/app/(member)/schedule/page";
 import SettingsPage from "@/src/app/(member)/settings/page";
+import TicketsPage from "@/src/app/(member)/tickets/page";
 import { createLazyScreen } from "@/src/app/navigation/createLazyScreen";
 import type {
   ParamsOf,
@@ -31,7 +32,7 @@ export const screens = {
     icon: "users",
     role: "member",
     placement: "tab",
-    component: createLazyScreen(() => import("@/src/app/(member)/guests/page")),
+    component: GuestsPage,
   },
   Events: {
     path: "events",

@@ -1,18 +1,11 @@
-import { SECOND_MS } from "@hotcue/core/time/units";
-import { useIsFocused, useRoute } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
+import { useRoute } from "@react-navigation/native";
 import type { ComponentType, ReactElement } from "react";
 import Button from "@/src/components/Button";
 import EmptyState from "@/src/components/EmptyState";
 import LoadingState from "@/src/components/LoadingState";
 import Screen from "@/src/components/Screen";
+import { useLazyComponent } from "@/src/lib/useLazyComponent";
 
-const RETRY_INTERVAL_MS = 3 * SECOND_MS;
-
-/**
- * Keeps a screen out of the browser's first download. Unlike `React.lazy`, which caches a rejection
- * and throws it to the root error boundary, a download that fails offline is tried again.
- */
 export function createLazyScreen(
   loadModule: () => Promise<{ default: ComponentType }>,
 ): ComponentType {
@@ -22,14 +15,7 @@ export function createLazyScreen(
       data: Page,
       errorUpdateCount,
       refetch,
-    } = useQuery({
-      queryKey: ["screenComponent", name],
-      queryFn: async () => (await loadModule()).default,
-      staleTime: Infinity,
-      subscribed: useIsFocused(),
-      refetchInterval: ({ state }) =>
-        state.status === "error" && RETRY_INTERVAL_MS,
-    });
+    } = useLazyComponent(name, loadModule);
     if (Page) return <Page />;
     return (
       <Screen>
