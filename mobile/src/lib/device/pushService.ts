@@ -28,6 +28,11 @@ export function startPushService(): PushService {
         shouldSetBadge: false,
       }),
   });
+  // The id is `defaultChannel` in app.json. Android 13 shows its permission prompt only once a channel exists; iOS ignores the call.
+  void setNotificationChannelAsync("default", {
+    name: "Reminders and arrivals",
+    importance: AndroidImportance.HIGH,
+  });
   return {
     async getPermission() {
       const { granted, canAskAgain } = await getPermissionsAsync();
@@ -35,11 +40,6 @@ export function startPushService(): PushService {
       return canAskAgain ? "undetermined" : "denied";
     },
     async requestPermission() {
-      // Android 13 shows the prompt only once a channel exists; iOS ignores the call.
-      await setNotificationChannelAsync("default", {
-        name: "Reminders and arrivals",
-        importance: AndroidImportance.HIGH,
-      });
       await requestPermissionsAsync();
     },
     getToken: async () => String((await getDevicePushTokenAsync()).data),
