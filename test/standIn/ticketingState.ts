@@ -3,6 +3,7 @@ import {
   decidePaymentOutcome,
   REFUND_MESSAGES,
 } from "@hotcue/core/rules/paymentOutcome";
+import { sortTickets } from "@hotcue/core/rules/tickets";
 import { events, orders, tickets } from "@hotcue/server/db/schema/ticketing";
 import type { PaymentIntent } from "@hotcue/server/gateways/payment/paymentGateway";
 import { requireRecord } from "@hotcue/server/http/refusal";
@@ -32,6 +33,18 @@ export function getEvent(request: Request, eventId: string) {
     event.capacity - event.sold,
   );
   return { ...event, seatsLeft, imageUrl: null };
+}
+
+export function listOwnTickets(request: Request) {
+  return sortTickets(
+    request.database
+      .listRows(tickets, { ownerId: request.user.id })
+      .map((ticket) => ({
+        ...ticket,
+        event: getEvent(request, ticket.eventId),
+      })),
+    request.venueTime.now,
+  );
 }
 
 export function serializeOrder(request: Request, order: OrderRow) {

@@ -7,8 +7,7 @@ import {
   PAYMENT_CANCELLED_MESSAGE,
   validatePurchase,
 } from "@hotcue/core/rules/orders";
-import { sortTickets } from "@hotcue/core/rules/tickets";
-import { events, orders, tickets } from "@hotcue/server/db/schema/ticketing";
+import { events, orders } from "@hotcue/server/db/schema/ticketing";
 import {
   assertNoRefusal,
   RefusalError,
@@ -23,6 +22,7 @@ import {
   getEvent,
   issueTickets,
   listHeldOrders,
+  listOwnTickets,
   serializeOrder,
 } from "../ticketingState.ts";
 
@@ -159,14 +159,6 @@ export const ticketingRoutes = [
   }),
 
   defineRoute(ticketEndpoints.list, (request) => ({
-    items: sortTickets(
-      request.database
-        .listRows(tickets, { ownerId: request.user.id })
-        .map((ticket) => ({
-          ...ticket,
-          event: getEvent(request, ticket.eventId),
-        })),
-      request.venueTime.now,
-    ),
+    items: listOwnTickets(request),
   })),
 ];
