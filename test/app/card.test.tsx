@@ -9,7 +9,11 @@ import {
   setAppState,
 } from "./support/appTest.tsx";
 import { device } from "./support/device.ts";
-import { pressButton, readQrCode } from "./support/queries.ts";
+import {
+  pressButton,
+  readQrCode,
+  waitForValidCode,
+} from "./support/queries.ts";
 
 test("the card shows the membership and a code that rotates", async () => {
   const member = await createTestMember(server, { expiresAt: "2027-04-09" });
@@ -34,11 +38,7 @@ test("the card shows the membership and a code that rotates", async () => {
   expect(await verifyCodeText(server, firstCode, member.qrSecret)).toBe(
     "outside_window",
   );
-  await waitFor(async () =>
-    expect(
-      await verifyCodeText(server, await readQrCode(), member.qrSecret),
-    ).toBe("valid"),
-  );
+  await waitForValidCode(member.qrSecret);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { healthEndpoint } from "@hotcue/core/api/health";
-import { DAY_MS, SECOND_MS } from "@hotcue/core/time/units";
+import { meEndpoints } from "@hotcue/core/api/me";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@hotcue/core/time/units";
 import { screen, waitFor } from "@testing-library/react-native";
 import { createDoorScenario } from "../support/doorScenario.ts";
 import { verifyCodeText } from "../support/rotatingCode.ts";
@@ -10,12 +11,14 @@ import {
   renderApp,
   server,
   setAirplaneMode,
+  setAppState,
 } from "./support/appTest.tsx";
 import { device } from "./support/device.ts";
 import {
   pressButton,
   readAsyncStorage,
   readQrCode,
+  waitForValidCode,
   waitUntilCached,
 } from "./support/queries.ts";
 
@@ -44,11 +47,7 @@ test("acceptance check 10: after a cold start in airplane mode, the card rotates
     await verifyCodeText(server, await readQrCode(), member.qrSecret),
   ).toBe("valid");
   advanceTime(65 * SECOND_MS);
-  await waitFor(async () =>
-    expect(
-      await verifyCodeText(server, await readQrCode(), member.qrSecret),
-    ).toBe("valid"),
-  );
+  await waitForValidCode(member.qrSecret);
 });
 
 test("a phone that is 90 s fast shows a valid code after one sync and an offline cold start", async () => {
@@ -61,6 +60,24 @@ test("a phone that is 90 s fast shows a valid code after one sync and an offline
   expect(
     await verifyCodeText(server, await readQrCode(), member.qrSecret),
   ).toBe("valid");
+});
+
+test("a profile response that waited while the app was suspended leaves the code valid", async () => {
+  const member = await createTestMember(server);
+  renderApp(member, { path: "/card" });
+  await readQrCode();
+  await server.sendRequest(member, "PATCH /me", { displayName: "Zoë" });
+  server.interceptNextRequest(meEndpoints.get, async (runHandler) => {
+    const response = await runHandler();
+    advanceTime(10 * MINUTE_MS);
+    return response;
+  });
+
+  setAppState("background");
+  setAppState("active");
+  await screen.findByRole("button", { name: "Account Zoë" });
+
+  await waitForValidCode(member.qrSecret);
 });
 
 test("a card expires offline at the end of its last day", async () => {

@@ -1,8 +1,11 @@
 import { sessions } from "@hotcue/server/db/schema/auth";
 import { users } from "@hotcue/server/db/schema/users";
 import { screen, waitFor } from "@testing-library/react-native";
-import { verifyCodeText } from "../support/rotatingCode.ts";
-import { createTestMember } from "../support/factories.ts";
+import {
+  createTestEvent,
+  createTestMember,
+  createTestTicket,
+} from "../support/factories.ts";
 import {
   renderApp,
   server,
@@ -14,8 +17,8 @@ import {
   enterText,
   pressButton,
   readAsyncStorage,
-  readQrCode,
   waitForToast,
+  waitForValidCode,
   waitUntilCached,
 } from "./support/queries.ts";
 
@@ -70,7 +73,7 @@ test("signing out offline clears the device", async () => {
   await expectSignedOut(member);
 });
 
-test("a 401 clears the device", async () => {
+test("a 401 clears the device and says why", async () => {
   const member = await renderSettings();
   setAppState("background");
   await server.sendRequest(member, "DELETE /auth/session");
@@ -78,6 +81,20 @@ test("a 401 clears the device", async () => {
   setAppState("active");
 
   await expectSignedOut(member);
+  await waitForToast("You were signed out. Please sign in again.");
+});
+
+test("deleting the account lists the lost tickets first, then clears the device", async () => {
+  const member = await renderSettings();
+  const event = await createTestEvent(server);
+  await createTestTicket(server, { ownerId: member.id, eventId: event.id });
+
+  await pressButton("Delete account");
+  expect(await screen.findByText(event.title)).toBeOnTheScreen();
+  await pressButton("Delete for good");
+
+  await expectSignedOut(member);
+  expect(server.database.listRows(users)).toMatchObject([{ email: null }]);
 });
 
 test("after signing out other devices, the card uses the new secret", async () => {
@@ -91,9 +108,5 @@ test("after signing out other devices, the card uses the new secret", async () =
 
   const { qrSecret } = server.database.findRow(users, { id: member.id });
   expect(qrSecret).not.toBe(member.qrSecret);
-  await waitFor(async () =>
-    expect(await verifyCodeText(server, await readQrCode(), qrSecret)).toBe(
-      "valid",
-    ),
-  );
+  await waitForValidCode(qrSecret);
 });

@@ -1,8 +1,7 @@
 import { SECOND_MS } from "@hotcue/core/time/units";
 import { tickets as ticketsTable } from "@hotcue/server/db/schema/ticketing";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestEvent, createTestTicket } from "../support/factories.ts";
-import { verifyCodeText } from "../support/rotatingCode.ts";
 import { createTicketScenario } from "../support/ticketScenario.ts";
 import { toInstant } from "../support/venueTime.ts";
 import {
@@ -15,17 +14,9 @@ import { device } from "./support/device.ts";
 import {
   pressButton,
   readAsyncStorage,
-  readQrCode,
+  waitForValidCode,
   waitUntilCached,
 } from "./support/queries.ts";
-
-function waitForValidCode({ secret }: { secret: string }) {
-  return waitFor(async () =>
-    expect(await verifyCodeText(server, await readQrCode(), secret)).toBe(
-      "valid",
-    ),
-  );
-}
 
 function expectNoCode() {
   expect(screen.queryByRole("img", { name: /QR code/ })).toBeNull();
@@ -51,11 +42,11 @@ test("acceptance check 10: tickets that only Home has loaded rotate after a cold
 
   renderApp(null, { path: "/tickets" });
 
-  await waitForValidCode(tickets[0]);
+  await waitForValidCode(tickets[0].secret);
   advanceTime(65 * SECOND_MS);
-  await waitForValidCode(tickets[0]);
+  await waitForValidCode(tickets[0].secret);
   await pressButton("Next ticket");
-  await waitForValidCode(tickets[1]);
+  await waitForValidCode(tickets[1].secret);
   expect(screen.getByText("Offline")).toBeOnTheScreen();
   expect(
     screen.getByRole("button", { name: "Send to a friend" }),
@@ -88,7 +79,7 @@ test("a ticket's secret is in the secure store only, until the ticket is gone", 
 test("a scanned ticket turns Used by itself, and the next code appears only on request", async () => {
   const { member, tickets } = await createTicketScenario(server, 2);
   renderApp(member, { path: "/tickets" });
-  await waitForValidCode(tickets[0]);
+  await waitForValidCode(tickets[0].secret);
 
   Object.assign(server.database.findRow(ticketsTable, { id: tickets[0].id }), {
     state: "used",
@@ -99,7 +90,7 @@ test("a scanned ticket turns Used by itself, and the next code appears only on r
   expect(screen.getByText("Ticket 1 of 2")).toBeOnTheScreen();
   expectNoCode();
   await pressButton("Next ticket");
-  await waitForValidCode(tickets[1]);
+  await waitForValidCode(tickets[1].secret);
 });
 
 test("the next event is shown first, unless the link names another", async () => {
@@ -107,10 +98,10 @@ test("the next event is shown first, unless the link names another", async () =>
   const laterTicket = await createOtherTicket(member, "2027-03-12 22:00");
 
   renderApp(member, { path: "/tickets" });
-  await waitForValidCode(tickets[0]);
+  await waitForValidCode(tickets[0].secret);
 
   renderApp(null, { path: `/tickets?eventId=${laterTicket.eventId}` });
-  await waitForValidCode(laterTicket);
+  await waitForValidCode(laterTicket.secret);
 });
 
 test.each([

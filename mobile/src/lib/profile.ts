@@ -1,6 +1,6 @@
 import { meEndpoints, type OwnUser, type Profile } from "@hotcue/core/api/me";
 import { queryOptions, useSuspenseQuery } from "@tanstack/react-query";
-import { callEndpoint } from "@/src/lib/api/client";
+import { callEndpoint, REQUEST_TIMEOUT_MS } from "@/src/lib/api/client";
 import { queryClient } from "@/src/lib/api/queryClient";
 import { getCacheOptions } from "@/src/lib/api/useEndpointQuery";
 import { saveCodeSecret } from "@/src/lib/codes/codeSecrets";
@@ -11,13 +11,15 @@ type CachedProfile = Pick<Profile, "tier" | "venue"> & {
 };
 
 async function fetchProfile(signal: AbortSignal): Promise<CachedProfile> {
+  const requestedAtMs = Date.now();
   const {
     user: { qrSecret, ...user },
     tier,
     venue,
     serverTime,
   } = await callEndpoint(meEndpoints.get, {}, { signal });
-  syncClock(serverTime);
+  // A response that waited while the app was suspended holds an old time, which would give expired codes.
+  if (Date.now() - requestedAtMs <= REQUEST_TIMEOUT_MS) syncClock(serverTime);
   await saveCodeSecret({ kind: "member", id: user.id }, qrSecret);
   return { user, tier, venue };
 }

@@ -9,7 +9,7 @@ import { SECOND_MS } from "@hotcue/core/time/units";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { queryClient } from "@/src/lib/api/queryClient";
 import {
-  getCacheOptions,
+  getQueryOptions,
   useEndpointQuery,
 } from "@/src/lib/api/useEndpointQuery";
 import { pruneCodeSecrets, saveCodeSecret } from "@/src/lib/codes/codeSecrets";
@@ -56,9 +56,10 @@ export function useUsableTickets(): Ticket[] {
   );
 }
 
+/** Loads the tickets and stores their secrets, whether or not a screen shows them. Never rejects. */
 export async function refreshTickets(): Promise<void> {
-  const { queryKey } = getCacheOptions(ticketEndpoints.list, {});
-  // Invalidation alone reuses a first fetch that is in flight, whose response may predate the payment.
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
+  const options = getQueryOptions(ticketEndpoints.list, {}, storeTicketSecrets);
+  // A fetch that is in flight would be reused, and its response may predate the change.
+  await queryClient.cancelQueries({ queryKey: options.queryKey });
+  await queryClient.prefetchQuery(options);
 }

@@ -7,6 +7,8 @@ import {
 } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import QRCode from "react-native-qrcode-svg";
+import { verifyCodeText } from "../../support/rotatingCode.ts";
+import { server } from "./appTest.tsx";
 
 /** Presses through `Pressable`. `fireEvent.press` on a busy button would call the `onPress` prop of an ancestor. */
 export function pressElement(element: ReturnType<typeof screen.getByRole>) {
@@ -33,12 +35,21 @@ export async function readQrCode(): Promise<string> {
   return within(image).UNSAFE_getByType(QRCode).props.value;
 }
 
+/** Waits until the server would accept the code on screen as signed with `secret`. */
+export function waitForValidCode(secret: string) {
+  return waitFor(async () =>
+    expect(await verifyCodeText(server, await readQrCode(), secret)).toBe(
+      "valid",
+    ),
+  );
+}
+
 /** Returns all of AsyncStorage as one string. */
 export async function readAsyncStorage() {
   return (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
 }
 
-/** Waits for the throttled write that puts `text` in the offline cache. */
+/** Waits for the delayed write that puts `text` in the offline cache. */
 export function waitUntilCached(text: string) {
   return waitFor(async () => expect(await readAsyncStorage()).toContain(text));
 }

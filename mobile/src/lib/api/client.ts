@@ -19,6 +19,7 @@ import {
 import { createUploadBody, type PickedFile } from "@/src/lib/api/upload";
 import { getDependencies } from "@/src/lib/dependencies";
 import { endSession } from "@/src/lib/session";
+import { showToast } from "@/src/lib/toast";
 import { useConnectivityStore } from "@/src/stores/connectivity";
 import { useSessionStore } from "@/src/stores/session";
 
@@ -27,6 +28,8 @@ export const FILE_TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** What a reverse proxy answers while the API is down. */
 const GATEWAY_STATUS_CODES = [502, 503, 504];
+
+const SIGNED_OUT_MESSAGE = "You were signed out. Please sign in again.";
 
 /** The `params`, `query`, `body` and `file` that endpoint `E` declares. */
 export type RequestInput<E extends Endpoint> = EndpointInput<E> &
@@ -65,14 +68,6 @@ export function buildEndpointUrl<E extends Endpoint>(
   return resolveApiUrl(buildPath(endpoint.path, params), query);
 }
 
-/** Returns the bearer header when `url` belongs to the API, and no header for any other host. */
-export function getAuthorizationHeaders(url: string): Record<string, string> {
-  const { token } = useSessionStore.getState();
-  return token !== null && url.startsWith(resolveApiUrl("/"))
-    ? { Authorization: `Bearer ${token}` }
-    : {};
-}
-
 function reportConnectionFailure(): never {
   useConnectivityStore.setState({ isOffline: true });
   throw new ConnectionError();
@@ -83,14 +78,20 @@ export async function sendRequest<Data>(
   url: string,
   config: AxiosRequestConfig,
 ): Promise<Data> {
-  const authorizationHeaders = getAuthorizationHeaders(url);
+  // No other host receives the token.
+  const token = url.startsWith(resolveApiUrl("/"))
+    ? useSessionStore.getState().token
+    : null;
   let response: AxiosResponse<Data>;
   try {
     response = await axios.request<Data>({
       timeout: REQUEST_TIMEOUT_MS,
       ...config,
       url,
-      headers: { ...authorizationHeaders, ...config.headers },
+      headers: {
+        ...(token !== null && { Authorization: `Bearer ${token}` }),
+        ...config.headers,
+      },
       validateStatus: null,
     });
   } catch (error) {
@@ -104,13 +105,19 @@ export async function sendRequest<Data>(
   if (!refusal && GATEWAY_STATUS_CODES.includes(status))
     reportConnectionFailure();
   useConnectivityStore.setState({ isOffline: false });
+
+  // A response for a previous session must neither reach the next account's cache nor end its session.
+  if (token !== null && token !== useSessionStore.getState().token)
+    throw new RefusalError(401, {
+      code: "session_ended",
+      message: SIGNED_OUT_MESSAGE,
+    });
   if (status < 400) return data;
 
-  // A late 401 for a previous token must not end the current session.
-  const isCurrentToken =
-    authorizationHeaders.Authorization ===
-    `Bearer ${useSessionStore.getState().token}`;
-  if (status === 401 && isCurrentToken) await endSession();
+  if (status === 401 && token !== null) {
+    showToast(SIGNED_OUT_MESSAGE, "danger");
+    await endSession();
+  }
   throw new RefusalError(
     status,
     refusal ?? {

@@ -3,6 +3,7 @@ import { MINUTE_MS } from "@hotcue/core/time/units";
 import { useIsFocused } from "@react-navigation/native";
 import {
   useQuery,
+  type QueryFunction,
   type QueryKey,
   type UseQueryOptions,
   type UseQueryResult,
@@ -36,13 +37,29 @@ export function getCacheOptions<E extends Endpoint>(
   };
 }
 
+/** Maps a response before it is cached, for example to move secrets to the secret store. */
+type ResponseTransform<E extends Endpoint, Data> = (
+  response: EndpointResponse<E>,
+) => Promise<Data>;
+
+export function getQueryOptions<E extends Endpoint, Data = EndpointResponse<E>>(
+  endpoint: E,
+  input: RequestInput<E>,
+  transform?: ResponseTransform<E, Data>,
+): CacheOptions & { queryFn: QueryFunction<Data> } {
+  return {
+    ...getCacheOptions(endpoint, input),
+    queryFn: async ({ signal }) => {
+      const response = await callEndpoint(endpoint, input, { signal });
+      return transform ? transform(response) : (response as Data);
+    },
+  };
+}
+
 type EndpointQueryOptions<E extends Endpoint, Data> = Pick<
   UseQueryOptions<Data>,
   "enabled" | "refetchInterval" | "placeholderData" | "staleTime"
-> & {
-  /** Maps the response before it is cached, for example to move secrets to the secret store. */
-  transform?: (response: EndpointResponse<E>) => Promise<Data>;
-};
+> & { transform?: ResponseTransform<E, Data> };
 
 /** Reads `endpoint` while the screen is focused, and again each time it regains focus. */
 export function useEndpointQuery<
@@ -54,12 +71,8 @@ export function useEndpointQuery<
   { transform, ...queryOptions }: EndpointQueryOptions<E, Data> = {},
 ): UseQueryResult<Data> {
   return useQuery<Data>({
-    ...getCacheOptions(endpoint, input),
+    ...getQueryOptions(endpoint, input, transform),
     ...queryOptions,
     subscribed: useIsFocused(),
-    queryFn: async ({ signal }) => {
-      const response = await callEndpoint(endpoint, input, { signal });
-      return transform ? transform(response) : (response as Data);
-    },
   });
 }

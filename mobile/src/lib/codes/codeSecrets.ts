@@ -21,12 +21,14 @@ export async function saveCodeSecret(
   secret: string,
 ): Promise<void> {
   const key = getSecretKey(subject);
-  const isSignedOut = useSessionStore.getState().token === null;
-  if (isSignedOut || queryClient.getQueryData([key]) === secret) return;
+  const { token } = useSessionStore.getState();
+  if (token === null || queryClient.getQueryData([key]) === secret) return;
   await writeSecret(key, secret);
   // A read that started before the write would restore the previous value.
   await queryClient.cancelQueries({ queryKey: [key] });
-  queryClient.setQueryData([key], secret);
+  // A sign-out during the write has deleted the secret; caching it would make the next session skip its write.
+  if (useSessionStore.getState().token === token)
+    queryClient.setQueryData([key], secret);
 }
 
 /** Returns undefined while the store is being read, and null when it has no secret for `subject`. */
@@ -37,18 +39,6 @@ export function useCodeSecret(subject: CodeSubject): string | null | undefined {
     queryFn: () => readSecret(key),
     staleTime: Infinity,
   }).data;
-}
-
-/** Refetches member data whether or not it is on screen, which stores the secrets that the server has replaced. */
-export function refreshCodeSecrets(): Promise<void> {
-  return queryClient.refetchQueries(
-    // A query that was restored from storage and not used since has no `queryFn`.
-    {
-      predicate: ({ meta, options }) =>
-        meta?.isPersisted === true && options.queryFn !== undefined,
-    },
-    { cancelRefetch: false },
-  );
 }
 
 /** Deletes every stored secret of `kind` except those of `retainedIds`. */

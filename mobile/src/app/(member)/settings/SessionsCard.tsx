@@ -6,9 +6,10 @@ import ButtonRow from "@/src/components/ButtonRow";
 import Card from "@/src/components/Card";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
 import { callEndpoint } from "@/src/lib/api/client";
+import { refreshApiQueries } from "@/src/lib/api/queryClient";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { refreshCodeSecrets } from "@/src/lib/codes/codeSecrets";
 import { endSession } from "@/src/lib/session";
+import { refreshTickets } from "@/src/lib/tickets";
 
 async function signOut(): Promise<void> {
   // The device must forget the session even when the server cannot be told.
@@ -22,7 +23,8 @@ export default function SessionsCard(): ReactElement {
     authEndpoints.signOutOtherDevices,
     {
       successMessage: "Your other devices are signed out",
-      onSuccess: refreshCodeSecrets,
+      // Stores the secrets that the server has replaced.
+      onSuccess: () => Promise.all([refreshApiQueries(), refreshTickets()]),
     },
   );
 
