@@ -10,7 +10,11 @@ import {
 } from "fastify-type-provider-zod";
 import type { AppContext } from "./context.ts";
 import { registerAuthorization } from "./http/authorization.ts";
-import { MAX_BODY_BYTES, registerErrorHandlers } from "./http/errorHandler.ts";
+import {
+  MAX_BODY_BYTES,
+  registerErrorHandlers,
+  sendErrorResponse,
+} from "./http/errorHandler.ts";
 import { registerOpenApi } from "./http/openApi.ts";
 import { registerWebApp } from "./http/webApp.ts";
 import { registerModuleRoutes } from "./modules/routes.ts";
@@ -55,6 +59,7 @@ export async function buildServer(
   const app = Fastify({
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: (...failure) => void sendErrorResponse(...failure),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: context.config.trustProxy,

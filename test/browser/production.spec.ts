@@ -117,6 +117,30 @@ test("on an empty database, the first admin sets up the venue, sells and refunds
   expect(server.logLines.join()).not.toContain("@example.org");
 });
 
+test("malformed requests for the browser build's files are refused", async ({
+  server,
+}) => {
+  const requests = [
+    ["%00.js"],
+    ["%zz.js"],
+    ["..%2F..%2Fserver%2Fpackage.json"],
+    [`${"x".repeat(5000)}.js`],
+    ["index.html/child.js"],
+    ["index.html", { range: "bytes=999999999-" }],
+    ["index.html", { "if-match": '"other"' }],
+  ];
+  for (const [filePath, headers] of requests) {
+    const { statusCode, body } = await server.sendRequest(
+      null,
+      `GET /app/${filePath}`,
+      undefined,
+      { headers },
+    );
+    expect.soft(String(statusCode), filePath).toMatch(/^4/);
+    expect.soft(Object.keys(body), filePath).toEqual(["code", "message"]);
+  }
+});
+
 test.describe("without payment and lock settings", () => {
   test.use({ hasIntegrations: false });
 

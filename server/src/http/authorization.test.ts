@@ -1,8 +1,8 @@
 import Fastify from "fastify";
 import { randomUUID } from "node:crypto";
-import { subscribe } from "node:diagnostics_channel";
 import { expect } from "vitest";
 import { createTestUser } from "../../../test/support/factories.ts";
+import { listRoutes } from "../../../test/support/routeRegistry.ts";
 import { test } from "../../../test/support/serverTest.ts";
 import { registerAuthorization } from "./authorization.ts";
 
@@ -50,20 +50,10 @@ const CALLERS = [
   },
 ];
 
-const routesByApp = new WeakMap();
-subscribe("fastify.initialization", ({ fastify }) => {
-  const routes = [];
-  routesByApp.set(fastify, routes);
-  fastify.addHook(
-    "onRoute",
-    ({ method, url }) => void routes.push({ method, url }),
-  );
-});
-
 test.for(CALLERS)(
   "every route admits or refuses $name according to its role",
   async ({ values, allowedRoles }, { server }) => {
-    const routes = routesByApp.get(server.app);
+    const routes = listRoutes(server.app);
     expect(routes.length).toBeGreaterThan(20);
     for (const { method, url } of routes) {
       // A new user for each route, since some routes end the session.

@@ -1,4 +1,9 @@
-import type { FastifyError, FastifyInstance } from "fastify";
+import type {
+  FastifyError,
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+} from "fastify";
 import { hasZodFastifySchemaValidationErrors } from "fastify-type-provider-zod";
 import { RefusalError } from "./refusal.ts";
 
@@ -32,21 +37,27 @@ function convertError(error: FastifyError): RefusalError | null {
 }
 
 /** Gives every failure the body `{ code, message }`. */
-export function registerErrorHandlers(app: FastifyInstance): void {
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const refusalError = convertError(error);
-    reply.type("application/json");
-    if (refusalError)
-      return reply
-        .code(refusalError.statusCode)
-        .headers(refusalError.headers)
-        .send(refusalError.refusal);
-    request.log.error({ err: error }, "request failed");
-    return reply.code(500).send({
-      code: "internal_error",
-      message: "Something went wrong on our side. Please try again.",
-    });
+export function sendErrorResponse(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const refusalError = convertError(error);
+  reply.type("application/json");
+  if (refusalError)
+    return reply
+      .code(refusalError.statusCode)
+      .headers(refusalError.headers)
+      .send(refusalError.refusal);
+  request.log.error({ err: error }, "request failed");
+  return reply.code(500).send({
+    code: "internal_error",
+    message: "Something went wrong on our side. Please try again.",
   });
+}
+
+export function registerErrorHandlers(app: FastifyInstance): void {
+  app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({
       code: "not_found",
