@@ -1,10 +1,15 @@
 import { guestPasses } from "@hotcue/server/db/schema/guestPasses";
-import { expect } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { createTestGuestPass, createTestMember } from "../support/factories.ts";
 import { expectAccessible } from "./support/accessibility.ts";
 import { getButton, getVisibleText } from "./support/actions.ts";
 import { test } from "./support/browserTest.ts";
 import { listShares } from "./support/share.ts";
+
+/** The swipe adds a second "Revoke" label to the only pass when its module has loaded. */
+function waitForSwipeModule(page: Page) {
+  return expect(page.getByText("Revoke", { exact: true })).toHaveCount(2);
+}
 
 test("acceptance check 3: with 2 of 2 passes used, Invite names the monthly limit", async ({
   server,
@@ -54,6 +59,7 @@ test("on a phone in Tokyo, where it is 13 June, an unchanged visit date is 12 Ju
       url: `${server.url}/pass/${passes[0].code}`,
     },
   ]);
+  await waitForSwipeModule(page);
   await getButton(page, "Open pass for Zoë Adler").click();
   await expect(
     page.getByText("Saturday 12 June, until midnight"),
@@ -92,8 +98,7 @@ test("swiping a pass asks before revoking it, and the pass still counts", async 
   await createTestGuestPass(server, { hostId: host.id });
   const page = await openApp(host, { path: "/guests" });
   const card = page.getByRole("group", { name: "Pass for Noor Haddad" });
-  // The swipe's own label is mounted once its module has loaded.
-  await expect(page.getByText("Revoke", { exact: true })).toHaveCount(2);
+  await waitForSwipeModule(page);
 
   await card.hover({ position: { x: 260, y: 8 } });
   const { x, y } = await card.boundingBox();

@@ -6,7 +6,7 @@ import { formatRelativeDate } from "@hotcue/core/time/format";
 import { getWallClockTime } from "@hotcue/core/time/venueTime";
 import type { ReactElement } from "react";
 import GuestPassActions from "@/src/app/(member)/guests/GuestPassActions";
-import LazySwipeToRevoke from "@/src/app/(member)/guests/LazySwipeToRevoke";
+import SwipeToRevoke from "@/src/app/(member)/guests/SwipeToRevoke";
 import Badge from "@/src/components/Badge";
 import Card from "@/src/components/Card";
 import IconRow from "@/src/components/IconRow";
@@ -42,7 +42,7 @@ export default function GuestPassCard({ pass, onRevoke }: Props): ReactElement {
     </Card>
   );
   return state === "active" ? (
-    <LazySwipeToRevoke onRevoke={onRevoke}>{card}</LazySwipeToRevoke>
+    <SwipeToRevoke onRevoke={onRevoke}>{card}</SwipeToRevoke>
   ) : (
     card
   );
