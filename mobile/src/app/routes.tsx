@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import SignInPage from "@/src/app/(auth)/signIn/page";
 import DrawerMenu from "@/src/app/navigation/DrawerMenu";
+import { InertWhileDrawer } from "@/src/app/navigation/InertView";
 import {
   linking,
   type DrawerParamList,
@@ -66,7 +67,14 @@ function DrawerNavigator(): ReactElement {
   return (
     <ProfileGate>
       <Drawer.Navigator
-        drawerContent={(props) => <DrawerMenu {...props} />}
+        drawerContent={(props) => (
+          <InertWhileDrawer status="closed">
+            <DrawerMenu {...props} />
+          </InertWhileDrawer>
+        )}
+        screenLayout={({ children }) => (
+          <InertWhileDrawer status="open">{children}</InertWhileDrawer>
+        )}
         screenOptions={{
           headerShown: false,
           drawerType: hasPermanentDrawer ? "permanent" : "front",

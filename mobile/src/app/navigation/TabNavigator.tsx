@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { InertUnlessFocused } from "@/src/app/navigation/InertView";
 import { useAllowedScreens } from "@/src/app/navigation/useAllowedScreens";
 import Icon from "@/src/components/Icon";
 import { colors } from "@/src/constants/colors";
@@ -20,6 +21,9 @@ export default function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={hasPermanentDrawer ? (): null => null : undefined}
+      screenLayout={({ children }) => (
+        <InertUnlessFocused>{children}</InertUnlessFocused>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
