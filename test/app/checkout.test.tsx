@@ -80,14 +80,19 @@ test("a decline shows the processor's message, and another try keeps the quantit
   expect((await waitForPaymentSheet()).id).not.toBe(order.id);
 });
 
-test("closing the sheet cancels the order", async () => {
-  const order = await startPayment();
+test.each(["cancel", "dismiss"] as const)(
+  "closing the sheet with the result %s cancels the order",
+  async (type) => {
+    const order = await startPayment();
 
-  closeWebBrowser();
+    closeWebBrowser({ type });
 
-  expect(await screen.findByText(PAYMENT_CANCELLED_MESSAGE)).toBeOnTheScreen();
-  expect(order.state).toBe("failed");
-});
+    expect(
+      await screen.findByText(PAYMENT_CANCELLED_MESSAGE),
+    ).toBeOnTheScreen();
+    expect(order.state).toBe("failed");
+  },
+);
 
 test("closing the sheet after the charge shows the tickets", async () => {
   enterCard(await startPayment());
@@ -97,8 +102,9 @@ test("closing the sheet after the charge shows the tickets", async () => {
   expect(await screen.findByText("Ticket 1 of 2")).toBeOnTheScreen();
 });
 
-test("switching to the app while the sheet is open does not cancel the order", async () => {
+test("switching to the app during 3-D Secure does not cancel the order", async () => {
   const order = await startPayment();
+  server.paymentGateway.startAuthentication(order.paymentIntentId);
 
   closeWebBrowser({ type: "dismiss" });
   await screen.findByText("Continue payment");

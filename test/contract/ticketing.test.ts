@@ -87,6 +87,8 @@ describeContract((test) => {
       0,
     ],
     ["POST /orders/:id/cancel", null, "failed", PAYMENT_CANCELLED_MESSAGE, 0],
+    ["POST /orders/:id/abandon", "succeeding", "paid", null, 2],
+    ["POST /orders/:id/abandon", null, "failed", PAYMENT_CANCELLED_MESSAGE, 0],
   ] as const)(
     "%s after card %s gives %s",
     async (
@@ -114,6 +116,20 @@ describeContract((test) => {
       );
     },
   );
+
+  test("an order is not abandoned by another user or during 3-D Secure", async ({
+    server,
+  }) => {
+    const { order, fetchBody } = await createHold(server);
+    const route = `POST /orders/${order.id}/abandon`;
+
+    expect(
+      await server.sendRequest(await createTestMember(server), route),
+    ).toMatchObject({ statusCode: 404 });
+    server.paymentGateway.startAuthentication(order.paymentIntentId);
+
+    expect(await fetchBody(route)).toEqual(order);
+  });
 
   test("a repeated idempotency key returns the first order", async ({
     server,

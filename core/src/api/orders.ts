@@ -78,6 +78,15 @@ export const orderEndpoints = {
     params: idParamsSchema,
     response: orderSchema,
   },
+  abandon: {
+    method: "POST",
+    path: "/orders/:id/abandon",
+    role: "member",
+    summary:
+      "Cancel a pending order, unless it was paid or awaits the bank's approval",
+    params: idParamsSchema,
+    response: orderSchema,
+  },
 } as const satisfies EndpointGroup;
 
 const adminOrderSchema = orderSchema.omit({ checkoutUrl: true }).extend({

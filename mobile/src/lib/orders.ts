@@ -97,5 +97,10 @@ export async function payOrder({
 }: Order): Promise<void> {
   if (checkoutUrl === null) return;
   const result = await openPaymentSheet({ orderId, checkoutUrl });
-  await (result === "closed" ? cancelOrder(orderId) : refreshApiQueries());
+  if (result === "closed") return cancelOrder(orderId);
+  if (result === "dismissed")
+    cacheOrder(
+      await callEndpoint(orderEndpoints.abandon, { params: { id: orderId } }),
+    );
+  await refreshApiQueries();
 }

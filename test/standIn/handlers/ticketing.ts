@@ -36,7 +36,7 @@ function getOwnOrder({ database, user, params }: RecordRequest) {
   );
 }
 
-async function cancelOrder(
+async function cancelPayment(
   request: CreateRequest | RecordRequest,
   order: OrderRow,
 ) {
@@ -45,6 +45,13 @@ async function cancelOrder(
     order,
     await request.paymentGateway.cancelPaymentIntent(order.paymentIntentId),
   );
+}
+
+async function cancelOrder(
+  request: CreateRequest | RecordRequest,
+  order: OrderRow,
+) {
+  await cancelPayment(request, order);
   failPendingOrder(order, PAYMENT_CANCELLED_MESSAGE);
 }
 
@@ -155,6 +162,12 @@ export const ticketingRoutes = [
   defineRoute(orderEndpoints.cancel, async (request) => {
     const order = getOwnOrder(request);
     await cancelOrder(request, order);
+    return serializeOrder(request, order);
+  }),
+
+  defineRoute(orderEndpoints.abandon, async (request) => {
+    const order = getOwnOrder(request);
+    await cancelPayment(request, order);
     return serializeOrder(request, order);
   }),
 

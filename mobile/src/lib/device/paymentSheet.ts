@@ -21,6 +21,7 @@ export async function openPaymentSheet({
       showInRecents: true,
     },
   );
-  // Android reports DISMISS whenever the app becomes active, also while the page is still open, so it is not a cancellation.
-  return type === WebBrowserResultType.CANCEL ? "closed" : "unknown";
+  if (type === "success") return "returned";
+  // Android reports DISMISS whenever the app becomes active, whether or not the page was closed.
+  return type === WebBrowserResultType.CANCEL ? "closed" : "dismissed";
 }

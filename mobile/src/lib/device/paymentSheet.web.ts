@@ -11,7 +11,7 @@ export function openPaymentSheet({
   checkoutUrl,
 }: PaymentSheetRequest): Promise<PaymentSheetResult> {
   return new Promise((resolve) => {
-    window.addEventListener("pageshow", () => resolve("unknown"), {
+    window.addEventListener("pageshow", () => resolve("returned"), {
       once: true,
     });
     window.location.assign(checkoutUrl);

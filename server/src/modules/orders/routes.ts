@@ -2,6 +2,7 @@ import { adminOrderEndpoints, orderEndpoints } from "@hotcue/core/api/orders";
 import type { FastifyInstance } from "fastify";
 import type { AppContext } from "../../context.ts";
 import { registerEndpoint } from "../../http/endpoint.ts";
+import { abandonOrder } from "./abandonOrder.ts";
 import {
   createComplimentaryOrder,
   listAdminOrders,
@@ -65,6 +66,9 @@ export function registerOrderRoutes(
   );
   registerEndpoint(app, orderEndpoints.cancel, ({ user, params }) =>
     cancelOrder(context, user, params.id),
+  );
+  registerEndpoint(app, orderEndpoints.abandon, ({ user, params }) =>
+    abandonOrder(context, user, params.id),
   );
   registerEndpoint(app, adminOrderEndpoints.list, ({ query }) =>
     listAdminOrders(context, query),
