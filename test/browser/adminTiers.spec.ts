@@ -1,8 +1,10 @@
 import { expect } from "@playwright/test";
 import {
   createTestAdmin,
+  createTestDoor,
   createTestMember,
   createTestStudio,
+  createTestTier,
 } from "../support/factories.ts";
 import { expectAccessible } from "./support/accessibility.ts";
 import { getButton, getVisibleText } from "./support/actions.ts";
@@ -68,6 +70,27 @@ test("a tier edited on a phone shows on its member's card", async ({
   await expect(
     getVisibleText(await openApp(member, { path: "/card" }), "Roof terrace"),
   ).toBeVisible();
+});
+
+test("saving a tier keeps another admin's edit of its other fields", async ({
+  server,
+  openApp,
+}) => {
+  const admin = await createTestAdmin(server);
+  const door = await createTestDoor(server);
+  const tier = await createTestTier(server, { doorIds: [door.id] });
+  const page = await openApp(admin, { path: "/admin/tiers" });
+  await getButton(page, "Edit Resident").click();
+  await page.getByRole("textbox", { name: "Name" }).fill("Night Owl");
+
+  await server.sendRequest(admin, `PATCH /admin/tiers/${tier.id}`, {
+    doorIds: [],
+  });
+  await getButton(page, "Save").click();
+
+  await expect(page.getByRole("row", { name: "Night Owl" })).toContainText(
+    "0 doors",
+  );
 });
 
 test("closing a changed tier form asks before discarding", async ({

@@ -1,9 +1,13 @@
 import type { AdminResourceEndpoints } from "@hotcue/core/api/adminResource";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import type { DefaultValues, FieldValues } from "react-hook-form";
 import type { z } from "zod";
 import FormModal from "@/src/components/FormModal";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
+import {
+  pickChanges,
+  type FieldDependencies,
+} from "@/src/lib/forms/pickChanges";
 import { useZodForm, type Form } from "@/src/lib/forms/useZodForm";
 
 export type ResourceFormProps<Item, Values extends FieldValues, Output> = {
@@ -17,6 +21,7 @@ export type ResourceFormProps<Item, Values extends FieldValues, Output> = {
     form: NoInfer<Form<Values, Output>>,
     item: NoInfer<Item> | null,
   ) => ReactNode;
+  fieldDependencies?: NoInfer<FieldDependencies<Output>>;
 };
 
 type Props<Item, Values extends FieldValues, Output> = ResourceFormProps<
@@ -31,16 +36,20 @@ type Props<Item, Values extends FieldValues, Output> = ResourceFormProps<
 export default function ResourceFormModal<
   Item extends { id: string },
   Values extends FieldValues,
-  Output,
+  Output extends FieldValues,
 >({
   endpoints,
   noun,
   getFormValues,
   renderFields,
-  item,
+  fieldDependencies,
+  item: latestItem,
   onClose,
 }: Props<Item, Values, Output>): ReactElement {
-  const form = useZodForm(endpoints.create.body, getFormValues(item));
+  // A refetch can replace `latestItem` while the form is open.
+  const [item] = useState(latestItem);
+  const initialValues = getFormValues(item);
+  const form = useZodForm(endpoints.create.body, initialValues);
   const createMutation = useEndpointMutation<AdminResourceEndpoints["create"]>(
     endpoints.create,
     { successMessage: `New ${noun} added` },
@@ -52,7 +61,10 @@ export default function ResourceFormModal<
 
   function saveItem(body: Output): Promise<unknown> {
     return item
-      ? updateMutation.mutateAsync({ params: { id: item.id }, body })
+      ? updateMutation.mutateAsync({
+          params: { id: item.id },
+          body: pickChanges(initialValues, body, fieldDependencies),
+        })
       : createMutation.mutateAsync({ body });
   }
 

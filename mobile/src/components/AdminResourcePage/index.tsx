@@ -39,7 +39,7 @@ type Props<Item, Values extends FieldValues, Output> = ResourceFormProps<
 export default function AdminResourcePage<
   Item extends { id: string },
   Values extends FieldValues,
-  Output,
+  Output extends FieldValues,
 >({
   title,
   columns,

@@ -20,6 +20,7 @@ import SelectField from "@/src/components/SelectField";
 import TextField from "@/src/components/TextField";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
+import { pickChanges } from "@/src/lib/forms/pickChanges";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
 import {
   listLabelOptions,
@@ -43,17 +44,6 @@ function listTierOptions(tiers: Tier[], member?: AdminUser): Option[] {
         { value: member.tierId, label: `${member.tierName} (removed)` },
       ]
     : options;
-}
-
-/** Omits unchanged fields, so that saving does not undo another admin's edit. A new tier keeps the displayed expiry date. */
-function pickChanges(member: AdminUser, values: UserInput): Partial<UserInput> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) =>
-        value !== member[field as keyof UserInput] ||
-        (field === "expiresAt" && values.tierId !== member.tierId),
-    ),
-  );
 }
 
 export default function MemberFormModal({
@@ -84,7 +74,8 @@ export default function MemberFormModal({
     return member
       ? updateMutation.mutateAsync({
           params: { id: member.id },
-          body: pickChanges(member, values),
+          // The server clears a past expiry date when it receives `tierId` without `expiresAt`.
+          body: pickChanges(member, values, { tierId: "expiresAt" }),
         })
       : createMutation.mutateAsync({ body: values });
   }

@@ -25,5 +25,6 @@ export const eventFormProps: ResourceFormProps<
     capacity: event?.capacity,
     imageUrl: event?.imageUrl ?? null,
   }),
+  fieldDependencies: { startsAt: "endsAt", endsAt: "startsAt" },
   renderFields: (form, event) => <EventFields form={form} event={event} />,
 };

@@ -80,6 +80,7 @@ export default function SlotFormModal({
         slot ?? { ...suggestNextSlot(date, previousSlot), graphicUrl: null }
       }
       renderFields={renderSlotFields}
+      fieldDependencies={{ start: "end", end: "start" }}
       onClose={onClose}
     />
   );

@@ -10,9 +10,9 @@ import AdminResourcePage from "@/src/components/AdminResourcePage";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
 import {
+  DEFAULT_PERIOD,
   summarizeAccessHours,
   WEEKDAYS_FROM_MONDAY,
-  DEFAULT_PERIOD,
 } from "@/src/lib/accessHours";
 
 const NEW_TIER: TierInput = {
@@ -64,6 +64,10 @@ export default function AdminTiersPage(): ReactElement {
       getItemName={(tier) => tier.name}
       getFormValues={(tier) => tier ?? NEW_TIER}
       renderFields={({ control }) => <TierFields control={control} />}
+      fieldDependencies={{
+        doorIds: "requiresBookingForDoorIds",
+        requiresBookingForDoorIds: "doorIds",
+      }}
       removalMessage="It can no longer be assigned. Its members keep it until you give them another tier."
       empty={
         <EmptyState
