@@ -27,14 +27,14 @@ test("an admin adds a tier with a booked door and hours past midnight", async ({
   await page.getByRole("checkbox", { name: "Studio A" }).click();
   await page
     .getByRole("checkbox", { name: "Studio A needs a booking" })
-    .click();
+    .press("Space");
   await page.getByLabel("Friday start").fill("20:00");
   await page.getByLabel("Friday end").fill("02:00");
   await getButton(page, "Save").click();
   await expect(getVisibleText(page, "Name is required.")).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("textbox", { name: "Name" }).fill("Night Owl");
-  await getButton(page, "Save").click();
+  await page.keyboard.press("Enter");
 
   await expect(getButton(page, "Edit Night Owl")).toBeVisible();
   await expectAccessible(page);

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import {
   ActivityIndicator,
-  Pressable,
   StyleSheet,
   type StyleProp,
   type ViewStyle,
@@ -9,11 +8,11 @@ import {
 import AppText from "@/src/components/AppText";
 import Icon, { type IconName } from "@/src/components/Icon";
 import Row from "@/src/components/Row";
+import Touchable from "@/src/components/Touchable";
 import { colors, type ColorName } from "@/src/constants/colors";
 import {
   CONTROL_HEIGHT,
   MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
   radii,
   spacing,
 } from "@/src/constants/layout";
@@ -85,18 +84,17 @@ export default function Button({
   const iconName = reason ? "lock" : icon;
 
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isInactive}
       onPress={isBusy ? undefined : runAction}
-      style={({ pressed }) => [
+      style={[
         styles.button,
         fill && { backgroundColor: colors[fill] },
         border && { borderColor: colors[border] },
         isLink && styles.link,
-        pressed && styles.pressed,
         style,
       ]}
     >
@@ -120,7 +118,7 @@ export default function Button({
           {reason}
         </AppText>
       ) : null}
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -141,6 +139,5 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
     paddingHorizontal: 0,
   },
-  pressed: { opacity: PRESSED_OPACITY },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
 import Icon from "@/src/components/Icon";
+import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
-import { MIN_TARGET_SIZE, PRESSED_OPACITY } from "@/src/constants/layout";
+import { MIN_TARGET_SIZE } from "@/src/constants/layout";
 
 type Props = {
   label: string;
@@ -20,18 +21,18 @@ export default function Checkbox({
   onChange,
 }: Props): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="checkbox"
       aria-label={accessibilityLabel}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={[styles.box, value && styles.checkedBox]}>
         {value && <Icon name="check" size={16} color="textInverse" />}
       </View>
       <AppText style={styles.label}>{label}</AppText>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -54,5 +55,4 @@ const styles = StyleSheet.create({
   },
   checkedBox: { backgroundColor: colors.action, borderColor: colors.action },
   label: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

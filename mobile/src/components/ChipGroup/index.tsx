@@ -1,19 +1,10 @@
 import { useRef, type ReactElement } from "react";
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  type LayoutChangeEvent,
-} from "react-native";
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from "react-native";
 import AppText from "@/src/components/AppText";
 import Row from "@/src/components/Row";
+import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
-import {
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from "@/src/constants/layout";
+import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
 import type { Option } from "@/src/lib/options";
 import { useLayout } from "@/src/lib/useLayout";
 
@@ -45,7 +36,7 @@ export default function ChipGroup<
   const chips = (
     <Row role="radiogroup" aria-label={label} isWrapping={!isCompact}>
       {options.map((option) => (
-        <Pressable
+        <Touchable
           key={String(option.value)}
           role="radio"
           aria-checked={option.value === value}
@@ -53,11 +44,7 @@ export default function ChipGroup<
             if (option.value === value) revealChip(event);
           }}
           onPress={() => onChange(option.value)}
-          style={({ pressed }) => [
-            styles.chip,
-            option.value === value && styles.selected,
-            pressed && styles.pressed,
-          ]}
+          style={[styles.chip, option.value === value && styles.selected]}
         >
           <AppText
             variant="label"
@@ -65,7 +52,7 @@ export default function ChipGroup<
           >
             {option.label}
           </AppText>
-        </Pressable>
+        </Touchable>
       ))}
     </Row>
   );
@@ -102,5 +89,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     paddingHorizontal: spacing.lg - 1,
   },
-  pressed: { opacity: PRESSED_OPACITY },
 });

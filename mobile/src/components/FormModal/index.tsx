@@ -1,9 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
+import { Platform } from "react-native";
 import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import ButtonRow from "@/src/components/ButtonRow";
 import Dialog from "@/src/components/Dialog";
+import { EnterKeyContext } from "@/src/components/LabelledInput/enterKeyContext";
 import Notice from "@/src/components/Notice";
 import { useFormSubmit } from "@/src/lib/forms/useFormSubmit";
 import type { Form } from "@/src/lib/forms/useZodForm";
@@ -11,6 +13,7 @@ import type { Form } from "@/src/lib/forms/useZodForm";
 type Props<Values extends FieldValues, Output> = {
   title: string;
   form: Form<Values, Output>;
+  /** Replaces "Save". The Enter key then does not submit, since such an action may be irreversible. */
   submitLabel?: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -23,7 +26,7 @@ type Props<Values extends FieldValues, Output> = {
 export default function FormModal<Values extends FieldValues, Output>({
   title,
   form,
-  submitLabel = "Save",
+  submitLabel,
   cancelLabel = "Cancel",
   isDestructive = false,
   onSubmit,
@@ -39,7 +42,10 @@ export default function FormModal<Values extends FieldValues, Output>({
       onClose();
     },
   );
-  // The field at fault can be scrolled out of view.
+  // On a phone, the return key only closes the keyboard.
+  const isSubmittedByEnter =
+    Platform.OS === "web" && submitLabel === undefined && !isConfirmingDiscard;
+  // The invalid field can be scrolled out of view.
   const fieldErrorSummary =
     Object.keys(errors).length > 0
       ? "Check the marked fields above."
@@ -75,7 +81,7 @@ export default function FormModal<Values extends FieldValues, Output>({
           onPress={requestClose}
         />
         <Button
-          label={submitLabel}
+          label={submitLabel ?? "Save"}
           variant={isDestructive ? "danger" : "primary"}
           isLoading={isSubmitting}
           isOnlineOnly
@@ -87,7 +93,9 @@ export default function FormModal<Values extends FieldValues, Output>({
 
   return (
     <Dialog title={title} onClose={requestClose} footer={footer}>
-      {children}
+      <EnterKeyContext value={isSubmittedByEnter ? submitForm : undefined}>
+        {children}
+      </EnterKeyContext>
     </Dialog>
   );
 }

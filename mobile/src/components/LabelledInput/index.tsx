@@ -1,6 +1,7 @@
-import type { ReactElement, Ref } from "react";
+import { use, type ReactElement, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import FieldFrame from "@/src/components/FieldFrame";
+import { EnterKeyContext } from "@/src/components/LabelledInput/enterKeyContext";
 import { colors } from "@/src/constants/colors";
 import { inputStyles } from "@/src/constants/inputStyles";
 import { spacing } from "@/src/constants/layout";
@@ -25,6 +26,7 @@ export default function LabelledInput({
         aria-label={label}
         aria-invalid={isInvalid}
         placeholderTextColor={colors.textSecondary}
+        onSubmitEditing={use(EnterKeyContext)}
         {...inputProps}
         style={[
           inputStyles.box,

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
 import Icon from "@/src/components/Icon";
 import Row from "@/src/components/Row";
-import { MIN_TARGET_SIZE, PRESSED_OPACITY } from "@/src/constants/layout";
+import Touchable from "@/src/components/Touchable";
+import { MIN_TARGET_SIZE } from "@/src/constants/layout";
 
 type Props = {
   title: string;
@@ -32,18 +33,13 @@ export default function ListRow({
   );
   if (!onPress) return row;
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={({ pressed }) => pressed && styles.pressed}
-    >
+    <Touchable role="button" onPress={onPress}>
       {row}
-    </Pressable>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE },
   text: { flex: 1, gap: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

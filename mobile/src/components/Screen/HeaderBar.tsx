@@ -1,17 +1,13 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
 import Icon from "@/src/components/Icon";
 import IconButton from "@/src/components/IconButton";
 import Logo from "@/src/components/Logo";
+import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
-import {
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from "@/src/constants/layout";
+import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
 import { useAppNavigation, useScreenPlacement } from "@/src/lib/navigation";
 import { useProfile } from "@/src/lib/profile";
 
@@ -41,11 +37,11 @@ export default function HeaderBar(): ReactElement {
         />
       )}
       <Logo />
-      <Pressable
+      <Touchable
         role="button"
         aria-label={`Account ${displayName}`.trim()}
         onPress={() => openScreen("Settings")}
-        style={({ pressed }) => [styles.user, pressed && styles.pressed]}
+        style={styles.user}
       >
         <AppText
           variant="label"
@@ -56,7 +52,7 @@ export default function HeaderBar(): ReactElement {
           {displayName}
         </AppText>
         <Icon name="user" size={24} color="purple" />
-      </Pressable>
+      </Touchable>
     </View>
   );
 }
@@ -82,5 +78,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   userName: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

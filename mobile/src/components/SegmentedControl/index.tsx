@@ -1,13 +1,9 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
+import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
-import {
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from "@/src/constants/layout";
+import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
 import type { Option } from "@/src/lib/options";
 
 type Props<Value> = {
@@ -26,16 +22,12 @@ export default function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <Touchable
             key={option.value}
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [
-              styles.segment,
-              isSelected && styles.selected,
-              pressed && styles.pressed,
-            ]}
+            style={[styles.segment, isSelected && styles.selected]}
           >
             <AppText
               variant="label"
@@ -44,7 +36,7 @@ export default function SegmentedControl<Value extends string>({
             >
               {option.label}
             </AppText>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>
@@ -68,5 +60,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   selected: { backgroundColor: colors.action },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -10,7 +10,7 @@ import {
 import { formatDateTimeRange } from "@hotcue/core/time/format";
 import { getCalendarDate } from "@hotcue/core/time/venueTime";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import type { StudioAgenda } from "@/src/app/(admin)/agenda/useDayAgenda";
 import AppText from "@/src/components/AppText";
 import Badge from "@/src/components/Badge";
@@ -20,7 +20,7 @@ import DividedList from "@/src/components/DividedList";
 import IconButton from "@/src/components/IconButton";
 import ListRow from "@/src/components/ListRow";
 import Row from "@/src/components/Row";
-import { PRESSED_OPACITY } from "@/src/constants/layout";
+import Touchable from "@/src/components/Touchable";
 import { useAppNavigation } from "@/src/lib/navigation";
 import { useVenueTime } from "@/src/lib/useVenueTime";
 
@@ -48,10 +48,10 @@ export default function StudioAgendaCard({
     const periodText = formatPeriod(booking, timeZone);
     return (
       <Row key={id} gap="xs">
-        <Pressable
+        <Touchable
           role="link"
           onPress={() => openScreen("AdminMemberDetail", { userId })}
-          style={({ pressed }) => [styles.member, pressed && styles.pressed]}
+          style={styles.member}
         >
           <ListRow
             title={userName}
@@ -65,7 +65,7 @@ export default function StudioAgendaCard({
               <BookingBadge booking={booking} />
             )}
           </ListRow>
-        </Pressable>
+        </Touchable>
         {!validateBookingConfirmed(booking, venueTime) && (
           <IconButton
             icon="x-circle"
@@ -102,5 +102,4 @@ export default function StudioAgendaCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   member: { flex: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,30 +1,26 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import AppText from "@/src/components/AppText";
 import Icon from "@/src/components/Icon";
+import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
-import {
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from "@/src/constants/layout";
+import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
 
 type Props = { label: string; onRemove: () => void };
 
 export default function FilterChip({ label, onRemove }: Props): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`Remove filter: ${label}`}
       onPress={onRemove}
-      style={({ pressed }) => [styles.chip, pressed && styles.pressed]}
+      style={styles.chip}
     >
       <AppText variant="label" numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
       <Icon name="x" size={16} />
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -42,5 +38,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   label: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

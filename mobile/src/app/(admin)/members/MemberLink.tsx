@@ -1,15 +1,12 @@
 import type { AdminUser } from "@hotcue/core/api/users";
 import { formatUserName, USER_ROLE_LABELS } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import AppText from "@/src/components/AppText";
 import Badge from "@/src/components/Badge";
 import Icon from "@/src/components/Icon";
-import {
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-  spacing,
-} from "@/src/constants/layout";
+import Touchable from "@/src/components/Touchable";
+import { MIN_TARGET_SIZE, spacing } from "@/src/constants/layout";
 import { useAppNavigation } from "@/src/lib/navigation";
 
 type Props = { member: AdminUser };
@@ -17,11 +14,11 @@ type Props = { member: AdminUser };
 export default function MemberLink({ member }: Props): ReactElement {
   const { openScreen } = useAppNavigation();
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`Open ${formatUserName(member)}`}
       onPress={() => openScreen("AdminMemberDetail", { userId: member.id })}
-      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+      style={styles.link}
     >
       <AppText
         variant="bodyStrong"
@@ -34,7 +31,7 @@ export default function MemberLink({ member }: Props): ReactElement {
         <Badge label={USER_ROLE_LABELS[member.role]} tone="purple" />
       )}
       <Icon name="chevron-right" size={16} color="action" />
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -49,5 +46,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   name: { flexShrink: 1 },
-  pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import {
-  Pressable,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -8,8 +7,9 @@ import {
 } from "react-native";
 import AppText from "@/src/components/AppText";
 import Icon, { type IconName } from "@/src/components/Icon";
+import Touchable from "@/src/components/Touchable";
 import { colors, tones, type Tone } from "@/src/constants/colors";
-import { PRESSED_OPACITY, spacing } from "@/src/constants/layout";
+import { spacing } from "@/src/constants/layout";
 import type { TextVariant } from "@/src/constants/typography";
 
 const SHORT_WINDOW_HEIGHT = 720;
@@ -47,11 +47,7 @@ export default function ResultOverlay({
       style={[StyleSheet.absoluteFill, { backgroundColor: colors[fill] }]}
     >
       <ScrollView contentContainerStyle={styles.scrollContent}>
-        <Pressable
-          role="button"
-          onPress={onDismiss}
-          style={({ pressed }) => [styles.result, pressed && styles.pressed]}
-        >
+        <Touchable role="button" onPress={onDismiss} style={styles.result}>
           <View style={styles.message}>
             <Icon
               name={icon}
@@ -82,7 +78,7 @@ export default function ResultOverlay({
           <AppText variant="secondary" color={textColor} align="center">
             Tap to dismiss
           </AppText>
-        </Pressable>
+        </Touchable>
       </ScrollView>
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -92,7 +88,6 @@ export default function ResultOverlay({
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   result: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
-  pressed: { opacity: PRESSED_OPACITY },
   message: {
     alignItems: "center",
     flexGrow: 1,
