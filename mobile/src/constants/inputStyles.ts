@@ -15,6 +15,12 @@ export const inputStyles = StyleSheet.create({
     minWidth: 0,
     paddingHorizontal: spacing.md,
   },
+  picker: {
+    alignItems: "center",
+    flexDirection: "row",
+    flexShrink: 1,
+    width: "100%",
+  },
   text: { ...typography.input, color: colors.text, fontFamily: "System" },
   invalid: { borderColor: colors.danger },
 });

@@ -1,14 +1,16 @@
 import { formatDate } from "@hotcue/core/time/format";
 import { getToday } from "@hotcue/core/time/venueTime";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-import { useState, type ReactElement } from "react";
-import { Platform, Pressable, StyleSheet, View } from "react-native";
-import AppText from "@/src/components/AppText";
+import type { ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import type { DateTimeInputProps } from "@/src/components/DateTimeInput/props";
-import Icon from "@/src/components/Icon";
+import PickerButton from "@/src/components/PickerButton";
 import { inputStyles } from "@/src/constants/inputStyles";
+import { spacing } from "@/src/constants/layout";
 import { useVenueTime } from "@/src/lib/useVenueTime";
 
 // The picker shows the device-local fields of a Date. Writing and reading the same
@@ -36,63 +38,50 @@ export default function DateTimeInput({
   isInvalid,
 }: DateTimeInputProps): ReactElement {
   const today = getToday(useVenueTime());
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { icon, pattern, parseValue } = MODES[mode];
   const pickerValue = value || (mode === "date" ? (minDate ?? today) : "18:00");
-  const boxStyle = [
-    inputStyles.box,
-    styles.box,
-    isInvalid && inputStyles.invalid,
-  ];
-  // iOS shows an inline control that always has a value; Android opens a dialog while the picker is mounted.
+  const pickerProps = {
+    mode,
+    value: parseValue(pickerValue),
+    minimumDate: minDate ? parseISO(minDate) : undefined,
+    maximumDate: maxDate ? parseISO(`${maxDate}T23:59`) : undefined,
+    onValueChange: (_: unknown, date: Date): void =>
+      onChange(format(date, pattern)),
+  };
+  // The iOS picker is an inline control that cannot be empty.
   const isInline = Platform.OS === "ios";
 
-  const picker = (
-    <DateTimePicker
-      accessibilityLabel={label}
-      mode={mode}
-      value={parseValue(pickerValue)}
-      minimumDate={minDate ? parseISO(minDate) : undefined}
-      maximumDate={maxDate ? parseISO(`${maxDate}T23:59`) : undefined}
-      onValueChange={(_, date) => {
-        setIsDialogOpen(false);
-        onChange(format(date, pattern));
-      }}
-      onDismiss={() => setIsDialogOpen(false)}
-    />
-  );
+  function openPicker(): void {
+    if (isInline) onChange(pickerValue);
+    // As a component, the Android dialog resets its selection to `value` on every render.
+    else DateTimePickerAndroid.open({ ...pickerProps, is24Hour: true });
+  }
 
-  if (isInline && value) return <View style={boxStyle}>{picker}</View>;
+  if (isInline && value)
+    return (
+      <View
+        style={[
+          inputStyles.box,
+          inputStyles.picker,
+          styles.inline,
+          isInvalid && inputStyles.invalid,
+        ]}
+      >
+        <DateTimePicker accessibilityLabel={label} {...pickerProps} />
+      </View>
+    );
 
   const valueText =
     mode === "date" ? formatDate(pickerValue, "withYear") : pickerValue;
   return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={label}
-        aria-valuetext={value ? valueText : undefined}
-        onPress={() =>
-          isInline ? onChange(pickerValue) : setIsDialogOpen(true)
-        }
-        style={boxStyle}
-      >
-        <AppText variant="input" color={value ? "text" : "textSecondary"}>
-          {value ? valueText : "Choose…"}
-        </AppText>
-        <Icon name={icon} color="textSecondary" />
-      </Pressable>
-      {isDialogOpen && picker}
-    </>
+    <PickerButton
+      label={label}
+      valueText={value ? valueText : undefined}
+      icon={icon}
+      isInvalid={isInvalid}
+      onPress={openPicker}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  box: {
-    alignItems: "center",
-    flexDirection: "row",
-    flexShrink: 1,
-    justifyContent: "space-between",
-    width: "100%",
-  },
-});
+const styles = StyleSheet.create({ inline: { paddingHorizontal: spacing.xs } });

@@ -39,7 +39,8 @@ export default function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS can fail to present a modal while another one animates out.
+      animationType={Platform.OS === "ios" ? "none" : "fade"}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -60,7 +61,7 @@ export default function Dialog({
           ]}
         >
           <Row style={styles.header}>
-            <AppText variant="cardTitle" style={styles.title}>
+            <AppText variant="cardTitle" numberOfLines={3} style={styles.title}>
               {title}
             </AppText>
             <IconButton
