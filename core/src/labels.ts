@@ -97,11 +97,16 @@ export function formatUserName(user: {
   return user.displayName || (user.email ?? "Deleted account");
 }
 
+/** Returns `value` with thousands separators: "1,234". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString("en-US");
+}
+
 /** Returns `count` with the matching noun: "1 ticket", "2 tickets". */
 export function formatCount(
   count: number,
   singular: string,
   plural: string = `${singular}s`,
 ): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

@@ -7,9 +7,8 @@ import ResourceFormModal, {
 import Button from "@/src/components/Button";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
 import DataTable from "@/src/components/DataTable";
-import type { Column } from "@/src/components/DataTable/types";
+import type { Column, TableSource } from "@/src/components/DataTable/types";
 import IconButton from "@/src/components/IconButton";
-import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
@@ -53,10 +52,9 @@ export default function AdminResourcePage<
   ...formProps
 }: Props<Item, Values, Output>): ReactElement {
   const { endpoints, noun } = formProps;
-  const { query, pager } = usePagedQuery<AdminResourceEndpoints["list"]>(
-    endpoints.list,
-    { query: filters },
-  );
+  const source = usePagedQuery<AdminResourceEndpoints["list"]>(endpoints.list, {
+    query: filters,
+  });
   const removeMutation = useEndpointMutation(endpoints.remove, {
     successMessage: `The ${noun} was removed`,
   });
@@ -98,18 +96,16 @@ export default function AdminResourcePage<
       }
     >
       {children}
-      <QueryState query={query}>
-        {({ items }) => (
-          <DataTable
-            label={title}
-            items={items as Item[]}
-            columns={columns}
-            renderActions={renderRowActions}
-            pager={pager}
-            empty={empty}
-          />
-        )}
-      </QueryState>
+
+      <DataTable
+        label={title}
+        source={source as TableSource<Item>}
+        columns={columns}
+        renderActions={renderRowActions}
+
+        empty={empty}
+      />
+
       {editor && (
         <ResourceFormModal
           {...formProps}

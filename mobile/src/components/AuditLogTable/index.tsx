@@ -21,10 +21,10 @@ const MEMBER_COLUMN: Column<AuditLog> = {
 type Props = { filters: LogFilter };
 
 export default function AuditLogTable({ filters }: Props): ReactElement {
-  const paging = usePagedQuery(logEndpoints.listChanges, { query: filters });
+  const source = usePagedQuery(logEndpoints.listChanges, { query: filters });
   return (
     <LogTable
-      {...paging}
+      source={source}
       label="Changes"
       filters={filters}
       columns={filters.userId ? COLUMNS : [...COLUMNS, MEMBER_COLUMN]}

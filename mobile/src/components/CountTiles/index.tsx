@@ -1,3 +1,4 @@
+import { formatNumber } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
@@ -29,9 +30,7 @@ export default function CountTiles({ tiles }: Props): ReactElement {
         >
           <Icon name={icon} size={20} color={iconColor} />
           <View>
-            <AppText style={typography.hero}>
-              {count.toLocaleString("en-US")}
-            </AppText>
+            <AppText style={typography.hero}>{formatNumber(count)}</AppText>
             <AppText variant="secondary">{label}</AppText>
           </View>
         </View>

@@ -1,73 +1,72 @@
-import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import AppText from "@/src/components/AppText";
-import Button from "@/src/components/Button";
+import type { Page } from "@hotcue/core/api/paging";
+import { use, useRef, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import Card from "@/src/components/Card";
 import GridTable from "@/src/components/DataTable/GridTable";
+import PagerRow from "@/src/components/DataTable/PagerRow";
 import StackedTable from "@/src/components/DataTable/StackedTable";
-import type { TableProps } from "@/src/components/DataTable/types";
-import Row from "@/src/components/Row";
+import type { TableProps, TableSource } from "@/src/components/DataTable/types";
+import QueryState from "@/src/components/QueryState";
+import { RevealViewContext } from "@/src/components/Screen/revealViewContext";
 import { spacing } from "@/src/constants/layout";
-import type { Pager } from "@/src/lib/api/paging";
 import { useLayout } from "@/src/lib/useLayout";
 
-type Props<Item> = TableProps<Item> & {
+type Props<Item> = Omit<TableProps<Item>, "items"> & {
+  /** The result of `usePagedQuery`. */
+  source: TableSource<Item>;
   /** Shown when there are no items. */
   empty: ReactElement;
-  pager?: Pager;
   /** The number of rows on all pages, if known. */
   totalRowCount?: number;
 };
 
-/** A table that stacks into one card per row on a phone. */
+/** A paged table with its loading, error and empty states. It stacks into one card per row on a phone. */
 export default function DataTable<Item extends { id: string }>({
+  source: { query, pager },
   empty,
-  pager,
   totalRowCount,
   ...tableProps
 }: Props<Item>): ReactElement {
   const { isCompact } = useLayout();
-  const rowCount = tableProps.items.length;
-  if (rowCount === 0) return empty;
+  const revealView = use(RevealViewContext);
+  const tableRef = useRef<View>(null);
 
-  const totalText =
-    totalRowCount === undefined
-      ? ""
-      : ` of ${totalRowCount.toLocaleString("en-US")}`;
-  const pagerRow = pager && (pager.showPreviousPage ?? pager.showNextPage) && (
-    <Row>
-      <AppText
-        variant="secondary"
-        style={styles.range}
-      >{`${pager.rowOffset + 1} – ${pager.rowOffset + rowCount}${totalText}`}</AppText>
-      <Button
-        label="Previous"
-        variant="secondary"
-        isDisabled={!pager.showPreviousPage}
-        onPress={() => pager.showPreviousPage?.()}
+  function renderPage({ items }: Page<Item>): ReactElement {
+    if (items.length === 0) return empty;
+    const pagerRow = (pager.showPreviousPage ?? pager.showNextPage) && (
+      <PagerRow
+        pager={pager}
+        rowCount={items.length}
+        totalRowCount={totalRowCount}
+        onPageChange={() => revealView?.(tableRef.current)}
       />
-      <Button
-        label="Next"
-        variant="secondary"
-        isDisabled={!pager.showNextPage}
-        onPress={() => pager.showNextPage?.()}
-      />
-    </Row>
-  );
+    );
+    return isCompact ? (
+      <>
+        <StackedTable {...tableProps} items={items} />
+        {pagerRow && <Card>{pagerRow}</Card>}
+      </>
+    ) : (
+      <Card>
+        <GridTable {...tableProps} items={items} />
+        {pagerRow}
+      </Card>
+    );
+  }
 
-  return isCompact ? (
-    <>
-      <StackedTable {...tableProps} />
-      {pagerRow && <Card>{pagerRow}</Card>}
-    </>
-  ) : (
-    <Card>
-      <GridTable {...tableProps} />
-      {pagerRow}
-    </Card>
+  return (
+    <View
+      ref={tableRef}
+      aria-busy={query.isPlaceholderData}
+      style={[styles.table, query.isPlaceholderData && styles.stale]}
+    >
+      <QueryState query={query}>{renderPage}</QueryState>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  range: { flex: 1, paddingLeft: spacing.sm },
+  table: { gap: spacing.md },
+  // The rows of the previous page or filter stay until the requested ones load.
+  stale: { opacity: 0.7 },
 });

@@ -1,4 +1,7 @@
+import type { Page } from "@hotcue/core/api/paging";
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import type { Pager } from "@/src/lib/api/paging";
 
 export type Column<Item> = {
   title: string;
@@ -6,6 +9,11 @@ export type Column<Item> = {
   renderCell: (item: Item) => ReactNode;
   /** The relative width. The default is 1. */
   flex?: number;
+};
+
+export type TableSource<Item> = {
+  query: UseQueryResult<Page<Item>>;
+  pager: Pager;
 };
 
 export type TableProps<Item> = {

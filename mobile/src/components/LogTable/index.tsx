@@ -1,14 +1,10 @@
 import type { LogFilter } from "@hotcue/core/api/logs";
-import type { Page } from "@hotcue/core/api/paging";
 import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ComponentProps, ReactElement } from "react";
 import DataTable from "@/src/components/DataTable";
-import type { Column } from "@/src/components/DataTable/types";
+import type { Column, TableSource } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
 import IconButton from "@/src/components/IconButton";
-import QueryState from "@/src/components/QueryState";
-import type { Pager } from "@/src/lib/api/paging";
 import { useAppNavigation } from "@/src/lib/navigation";
 import { useVenueTime } from "@/src/lib/useVenueTime";
 
@@ -17,20 +13,17 @@ type LogEntry = { id: string; userId: string | null; at: string };
 type Props<Log> = {
   label: string;
   filters: LogFilter;
-  query: UseQueryResult<Page<Log>>;
-  pager: Pager;
+  source: TableSource<Log>;
   /** A time column is added after the first one. */
   columns: readonly Column<Log>[];
   /** Shown when no filter but `userId` is set and there are no entries. */
   empty: ComponentProps<typeof EmptyState>;
 };
 
-/** One page of a log, with its loading, error and empty states. */
 export default function LogTable<Log extends LogEntry>({
   label,
   filters: { userId: filteredUserId, ...otherFilters },
-  query,
-  pager,
+  source,
   columns,
   empty,
 }: Props<Log>): ReactElement {
@@ -53,27 +46,23 @@ export default function LogTable<Log extends LogEntry>({
   }
 
   return (
-    <QueryState query={query}>
-      {({ items }) => (
-        <DataTable
-          label={label}
-          items={items}
-          columns={[...columns.slice(0, 1), timeColumn, ...columns.slice(1)]}
-          renderActions={filteredUserId ? undefined : renderMemberButton}
-          pager={pager}
-          empty={
-            Object.values(otherFilters).some(Boolean) ? (
-              <EmptyState
-                icon="filter"
-                title="Nothing matches"
-                message="Remove a filter or choose other dates."
-              />
-            ) : (
-              <EmptyState {...empty} />
-            )
-          }
-        />
-      )}
-    </QueryState>
+    <DataTable
+      label={label}
+      source={source}
+      columns={[...columns.slice(0, 1), timeColumn, ...columns.slice(1)]}
+      renderActions={filteredUserId ? undefined : renderMemberButton}
+
+      empty={
+        Object.values(otherFilters).some(Boolean) ? (
+          <EmptyState
+            icon="filter"
+            title="Nothing matches"
+            message="Remove a filter or choose other dates."
+          />
+        ) : (
+          <EmptyState {...empty} />
+        )
+      }
+    />
   );
 }

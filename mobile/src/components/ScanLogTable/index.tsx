@@ -48,10 +48,10 @@ const COLUMNS: Column<ScanLog>[] = [
 type Props = { filters: ScanLogFilter };
 
 export default function ScanLogTable({ filters }: Props): ReactElement {
-  const paging = usePagedQuery(logEndpoints.listScans, { query: filters });
+  const source = usePagedQuery(logEndpoints.listScans, { query: filters });
   return (
     <LogTable
-      {...paging}
+      source={source}
       label="Scans"
       filters={filters}
       columns={COLUMNS}

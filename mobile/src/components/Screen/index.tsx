@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import PageBackground from "@/src/components/PageBackground";
 import HeaderBar from "@/src/components/Screen/HeaderBar";
 import OfflineBanner from "@/src/components/Screen/OfflineBanner";
+import { RevealViewContext } from "@/src/components/Screen/revealViewContext";
 import TitleRow from "@/src/components/Screen/TitleRow";
 import { contentWidths, spacing } from "@/src/constants/layout";
 import { useScreenPlacement } from "@/src/lib/navigation";
@@ -42,7 +43,16 @@ export default function Screen({
   const { hasPermanentDrawer, sidePadding } = useLayout();
   const hasTabBar = useScreenPlacement() === "tab" && !hasPermanentDrawer;
   const refreshProps = usePullToRefresh();
+  const scrollerRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<View>(null);
   useFocusEffect(refreshProfile);
+
+  function revealView(view: View | null): void {
+    if (bodyRef.current)
+      view?.measureLayout(bodyRef.current, (_, y) =>
+        scrollerRef.current?.scrollTo({ y, animated: false }),
+      );
+  }
 
   const columnStyle = [
     styles.column,
@@ -78,11 +88,12 @@ export default function Screen({
         </View>
         {isScrollable ? (
           <ScrollView
+            ref={scrollerRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={<RefreshControl {...refreshProps} />}
           >
-            {body}
+            <RevealViewContext value={revealView}>{body}</RevealViewContext>
           </ScrollView>
         ) : (
           body

@@ -36,10 +36,10 @@ const COLUMNS: Column<UnlockLog>[] = [
 type Props = { filters: UnlockLogFilter };
 
 export default function UnlockLogTable({ filters }: Props): ReactElement {
-  const paging = usePagedQuery(logEndpoints.listUnlocks, { query: filters });
+  const source = usePagedQuery(logEndpoints.listUnlocks, { query: filters });
   return (
     <LogTable
-      {...paging}
+      source={source}
       label="Unlocks"
       filters={filters}
       columns={filters.userId ? COLUMNS : [MEMBER_COLUMN, ...COLUMNS]}

@@ -1,3 +1,4 @@
+import { formatNumber } from "@hotcue/core/labels";
 import { formatDate } from "@hotcue/core/time/format";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -67,7 +68,7 @@ export default function DayBarChart({
             align="right"
             style={styles.label}
           >
-            {tick.toLocaleString("en-US")}
+            {formatNumber(tick)}
           </AppText>
         ))}
       </View>

@@ -1,4 +1,5 @@
 import type { UserCounts } from "@hotcue/core/api/users";
+import { formatNumber } from "@hotcue/core/labels";
 import { EXPIRING_SOON_DAYS } from "@hotcue/core/rules/membershipChange";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
@@ -31,7 +32,7 @@ export default function MembersCard({ query }: Props): ReactElement {
       title="Memberships"
       action={
         query.data && (
-          <AppText variant="secondary">{`${query.data.active.toLocaleString("en-US")} active`}</AppText>
+          <AppText variant="secondary">{`${formatNumber(query.data.active)} active`}</AppText>
         )
       }
     >
@@ -49,7 +50,7 @@ export default function MembersCard({ query }: Props): ReactElement {
                   variant="price"
                   color={userCounts[filter] > 0 ? "price" : "textSecondary"}
                 >
-                  {userCounts[filter].toLocaleString("en-US")}
+                  {formatNumber(userCounts[filter])}
                 </AppText>
               </ListRow>
             ))}

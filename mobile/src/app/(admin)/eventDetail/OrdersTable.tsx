@@ -14,7 +14,6 @@ import Badge from "@/src/components/Badge";
 import Button from "@/src/components/Button";
 import DataTable from "@/src/components/DataTable";
 import type { Column } from "@/src/components/DataTable/types";
-import QueryState from "@/src/components/QueryState";
 import Row from "@/src/components/Row";
 import {
   ORDER_STATE_TONES,
@@ -74,7 +73,7 @@ export default function OrdersTable({
   empty,
 }: Props): ReactElement {
   const { timeZone } = useProfile().venue;
-  const { query, pager } = usePagedQuery(
+  const source = usePagedQuery(
     adminOrderEndpoints.list,
     { query: filter },
     SALES_POLLING,
@@ -134,18 +133,15 @@ export default function OrdersTable({
 
   return (
     <>
-      <QueryState query={query}>
-        {({ items }) => (
-          <DataTable
-            label={label}
-            items={items}
-            columns={columns}
-            renderActions={renderActions}
-            pager={pager}
-            empty={empty}
-          />
-        )}
-      </QueryState>
+      <DataTable
+        label={label}
+        source={source}
+        columns={columns}
+        renderActions={renderActions}
+
+        empty={empty}
+      />
+
       {orderToRefund && (
         <RefundDialog
           order={orderToRefund}

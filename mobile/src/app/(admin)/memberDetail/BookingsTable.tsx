@@ -8,7 +8,6 @@ import BookingBadge from "@/src/components/BookingBadge";
 import DataTable from "@/src/components/DataTable";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
-import QueryState from "@/src/components/QueryState";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useVenueTime } from "@/src/lib/useVenueTime";
 
@@ -16,7 +15,7 @@ type Props = { userId: string };
 
 export default function BookingsTable({ userId }: Props): ReactElement {
   const venueTime = useVenueTime();
-  const { query, pager } = usePagedQuery(adminBookingEndpoints.list, {
+  const source = usePagedQuery(adminBookingEndpoints.list, {
     query: { userId },
   });
   const columns: Column<AdminBooking>[] = [
@@ -37,22 +36,18 @@ export default function BookingsTable({ userId }: Props): ReactElement {
     },
   ];
   return (
-    <QueryState query={query}>
-      {({ items }) => (
-        <DataTable
-          label="Bookings"
-          items={items}
-          columns={columns}
-          pager={pager}
-          empty={
-            <EmptyState
-              icon="mic"
-              title="No bookings yet"
-              message="Studio sessions that this member books appear here."
-            />
-          }
+    <DataTable
+      label="Bookings"
+      source={source}
+      columns={columns}
+
+      empty={
+        <EmptyState
+          icon="mic"
+          title="No bookings yet"
+          message="Studio sessions that this member books appear here."
         />
-      )}
-    </QueryState>
+      }
+    />
   );
 }

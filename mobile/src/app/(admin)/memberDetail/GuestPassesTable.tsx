@@ -7,7 +7,6 @@ import Badge from "@/src/components/Badge";
 import DataTable from "@/src/components/DataTable";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
-import QueryState from "@/src/components/QueryState";
 import { GUEST_PASS_STATE_TONES } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useVenueTime } from "@/src/lib/useVenueTime";
@@ -16,7 +15,7 @@ type Props = { userId: string };
 
 export default function GuestPassesTable({ userId }: Props): ReactElement {
   const venueTime = useVenueTime();
-  const { query, pager } = usePagedQuery(adminUserEndpoints.listGuestPasses, {
+  const source = usePagedQuery(adminUserEndpoints.listGuestPasses, {
     params: { id: userId },
     query: {},
   });
@@ -42,22 +41,18 @@ export default function GuestPassesTable({ userId }: Props): ReactElement {
     },
   ];
   return (
-    <QueryState query={query}>
-      {({ items }) => (
-        <DataTable
-          label="Guest passes"
-          items={items}
-          columns={columns}
-          pager={pager}
-          empty={
-            <EmptyState
-              icon="users"
-              title="No guest passes yet"
-              message="Guests whom this member invites appear here."
-            />
-          }
+    <DataTable
+      label="Guest passes"
+      source={source}
+      columns={columns}
+
+      empty={
+        <EmptyState
+          icon="users"
+          title="No guest passes yet"
+          message="Guests whom this member invites appear here."
         />
-      )}
-    </QueryState>
+      }
+    />
   );
 }

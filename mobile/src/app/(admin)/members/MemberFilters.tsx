@@ -1,5 +1,5 @@
 import type { UserCounts, UserFilter } from "@hotcue/core/api/users";
-import { USER_STATUS_LABELS } from "@hotcue/core/labels";
+import { formatNumber, USER_STATUS_LABELS } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import ChipGroup from "@/src/components/ChipGroup";
@@ -38,7 +38,7 @@ export default function MemberFilters({
   const options = FILTER_OPTIONS.map(({ value, label }) => ({
     value,
     label: counts
-      ? `${label} (${counts[value ?? "all"].toLocaleString("en-US")})`
+      ? `${label} (${formatNumber(counts[value ?? "all"])})`
       : label,
   }));
   return (

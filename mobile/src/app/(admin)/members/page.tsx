@@ -19,7 +19,6 @@ import IconButton from "@/src/components/IconButton";
 import MemberDialog, {
   type MemberDialogState,
 } from "@/src/components/MemberDialog";
-import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { USER_STATUS_TONES } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
@@ -56,7 +55,7 @@ export default function AdminMembersPage(): ReactElement {
   const [dialogState, setDialogState] = useState<MemberDialogState>();
   const [isImportOpen, setIsImportOpen] = useState(false);
   const input = { query: { search, filter } };
-  const { query, pager } = usePagedQuery(adminUserEndpoints.list, input);
+  const source = usePagedQuery(adminUserEndpoints.list, input);
   const { data: counts } = useEndpointQuery<
     typeof adminUserEndpoints.getCounts
   >(
@@ -111,35 +110,33 @@ export default function AdminMembersPage(): ReactElement {
         }
         onSearch={setSearch}
       />
-      <QueryState query={query}>
-        {({ items }) => (
-          <DataTable
-            label="Members"
-            items={items}
-            columns={COLUMNS}
-            pager={pager}
-            totalRowCount={counts?.[filter ?? "all"]}
-            renderActions={(member) => (
-              <IconButton
-                icon="edit"
-                label={`Edit ${formatUserName(member)}`}
-                onPress={() => setDialogState({ action: "edit", member })}
-              />
-            )}
-            empty={
-              <EmptyState
-                icon="users"
-                title="No members match"
-                message={
-                  search
-                    ? "Check the spelling, or try part of the name or address."
-                    : "Choose All to see everyone."
-                }
-              />
-            }
+
+      <DataTable
+        label="Members"
+        source={source}
+        columns={COLUMNS}
+
+        totalRowCount={counts?.[filter ?? "all"]}
+        renderActions={(member) => (
+          <IconButton
+            icon="edit"
+            label={`Edit ${formatUserName(member)}`}
+            onPress={() => setDialogState({ action: "edit", member })}
           />
         )}
-      </QueryState>
+        empty={
+          <EmptyState
+            icon="users"
+            title="No members match"
+            message={
+              search
+                ? "Check the spelling, or try part of the name or address."
+                : "Choose All to see everyone."
+            }
+          />
+        }
+      />
+
       <MemberDialog state={dialogState} onChange={setDialogState} />
       {isImportOpen && <ImportDialog onClose={() => setIsImportOpen(false)} />}
     </Screen>

@@ -8,7 +8,6 @@ import DataTable from "@/src/components/DataTable";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
 import IconButton from "@/src/components/IconButton";
-import QueryState from "@/src/components/QueryState";
 import { spacing } from "@/src/constants/layout";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
@@ -21,7 +20,7 @@ export default function FailedJobTable({
 }: Props): ReactElement {
   const venueTime = useVenueTime();
   const [jobToDismiss, setJobToDismiss] = useState<FailedJob | null>(null);
-  const { query, pager } = usePagedQuery(
+  const source = usePagedQuery(
     statusEndpoints.listFailedJobs,
     { query: {} },
     { refetchInterval: pollIntervalMs },
@@ -66,18 +65,15 @@ export default function FailedJobTable({
 
   return (
     <>
-      <QueryState query={query}>
-        {({ items }) => (
-          <DataTable
-            label="Failed jobs"
-            items={items}
-            columns={columns}
-            renderActions={renderActions}
-            pager={pager}
-            empty={<EmptyState icon="check-circle" title="All cleared" />}
-          />
-        )}
-      </QueryState>
+      <DataTable
+        label="Failed jobs"
+        source={source}
+        columns={columns}
+        renderActions={renderActions}
+
+        empty={<EmptyState icon="check-circle" title="All cleared" />}
+      />
+
       {jobToDismiss && (
         <ConfirmDialog
           title="Dismiss this job?"
