@@ -66,6 +66,8 @@ test("the downloaded export imports as no changes", async ({
 
   expect(download.suggestedFilename()).toBe("members-2027-03-10.csv");
   expect(csv.toString()).toContain(`"'=Zoë",Resident`);
-  await expect(page.getByRole("group", { name: "2 unchanged" })).toBeVisible();
+  await expect(
+    page.getByRole("listitem", { name: "Unchanged: 2" }),
+  ).toBeVisible();
   await expect(page.getByRole("dialog")).toContainText("No changes.");
 });

@@ -5,7 +5,6 @@ import type {
   OrderState,
   PerformerRole,
   RefundState,
-  ScanResult,
   TicketState,
   UnlockResult,
   UserStatus,
@@ -54,14 +53,6 @@ export const TICKET_STATE_TONES: Record<TicketState, Tone> = {
   valid: "success",
   used: "neutral",
   refunded: "neutral",
-};
-
-export const SCAN_RESULT_TONES: Record<ScanResult, Tone> = {
-  ok: "success",
-  already_used: "danger",
-  invalid: "danger",
-  expired: "warning",
-  not_allowed: "danger",
 };
 
 export const SCAN_COLOR_TONES: Record<ScanColor, Tone> = {

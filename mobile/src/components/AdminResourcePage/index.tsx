@@ -4,14 +4,13 @@ import type { FieldValues } from "react-hook-form";
 import ResourceFormModal, {
   type ResourceFormProps,
 } from "@/src/components/AdminResourcePage/ResourceFormModal";
+import ResourceRemovalDialog from "@/src/components/AdminResourcePage/ResourceRemovalDialog";
 import Button from "@/src/components/Button";
-import ConfirmDialog from "@/src/components/ConfirmDialog";
 import DataTable from "@/src/components/DataTable";
 import type { Column, TableSource } from "@/src/components/DataTable/types";
 import IconButton from "@/src/components/IconButton";
 import Screen from "@/src/components/Screen";
 import { usePagedQuery } from "@/src/lib/api/paging";
-import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 
 type Props<Item, Values extends FieldValues, Output> = ResourceFormProps<
   Item,
@@ -54,9 +53,6 @@ export default function AdminResourcePage<
   const { endpoints, noun } = formProps;
   const source = usePagedQuery<AdminResourceEndpoints["list"]>(endpoints.list, {
     query: filters,
-  });
-  const removeMutation = useEndpointMutation(endpoints.remove, {
-    successMessage: `The ${noun} was removed`,
   });
   const [editor, setEditor] = useState<{ item: Item | null }>();
   const [itemToRemove, setItemToRemove] = useState<Item>();
@@ -114,14 +110,12 @@ export default function AdminResourcePage<
         />
       )}
       {itemToRemove && (
-        <ConfirmDialog
-          title={`Remove ${getItemName(itemToRemove)}?`}
+        <ResourceRemovalDialog
+          endpoint={endpoints.remove}
+          noun={noun}
+          id={itemToRemove.id}
+          name={getItemName(itemToRemove)}
           message={removalMessage}
-          confirmLabel="Remove"
-          isDestructive
-          onConfirm={() =>
-            removeMutation.mutateAsync({ params: { id: itemToRemove.id } })
-          }
           onClose={() => setItemToRemove(undefined)}
         />
       )}

@@ -11,7 +11,7 @@ import { useLayout } from "@/src/lib/useLayout";
 /** How much of the preceding chips stays visible when the initial selection is scrolled into view. */
 const SCROLL_MARGIN = 160;
 
-type Props<Value> = {
+export type ChipGroupProps<Value> = {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<NoInfer<Value>>[];
@@ -22,7 +22,7 @@ type Props<Value> = {
 /** A single choice. Scrolls sideways on a phone and wraps on a wider screen. */
 export default function ChipGroup<
   Value extends string | number | null | undefined,
->({ label, options, value, onChange }: Props<Value>): ReactElement {
+>({ label, options, value, onChange }: ChipGroupProps<Value>): ReactElement {
   const { isCompact } = useLayout();
   const scrollerRef = useRef<ScrollView>(null);
 

@@ -4,9 +4,9 @@ import { SCAN_KIND_LABELS, SCAN_METHOD_LABELS } from "@hotcue/core/labels";
 import { getScanLabel } from "@hotcue/core/rules/scan";
 import type { ReactElement } from "react";
 import Badge from "@/src/components/Badge";
+import AnnotatedCell from "@/src/components/DataTable/AnnotatedCell";
 import type { Column } from "@/src/components/DataTable/types";
 import LogTable from "@/src/components/LogTable";
-import AnnotatedCell from "@/src/components/LogTable/AnnotatedCell";
 import { SCAN_COLOR_TONES } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
 

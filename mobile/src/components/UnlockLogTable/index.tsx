@@ -6,9 +6,9 @@ import {
 import { UNLOCK_RESULT_LABELS } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
 import Badge from "@/src/components/Badge";
+import AnnotatedCell from "@/src/components/DataTable/AnnotatedCell";
 import type { Column } from "@/src/components/DataTable/types";
 import LogTable from "@/src/components/LogTable";
-import AnnotatedCell from "@/src/components/LogTable/AnnotatedCell";
 import { UNLOCK_RESULT_TONES } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
 

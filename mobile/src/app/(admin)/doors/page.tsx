@@ -4,20 +4,18 @@ import DoorAvailabilityButton from "@/src/app/(admin)/doors/DoorAvailabilityButt
 import LockField from "@/src/app/(admin)/doors/LockField";
 import AdminResourcePage from "@/src/components/AdminResourcePage";
 import Badge from "@/src/components/Badge";
+import AnnotatedCell from "@/src/components/DataTable/AnnotatedCell";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
-import AppText from "@/src/components/AppText";
-import Row from "@/src/components/Row";
 import TextField from "@/src/components/TextField";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 
 function renderStatus({ disabledReason }: Door): ReactElement {
   if (disabledReason === null) return <Badge label="Enabled" tone="success" />;
   return (
-    <Row isWrapping>
+    <AnnotatedCell note={disabledReason}>
       <Badge label="Disabled" tone="danger" />
-      <AppText variant="secondary">{disabledReason}</AppText>
-    </Row>
+    </AnnotatedCell>
   );
 }
 

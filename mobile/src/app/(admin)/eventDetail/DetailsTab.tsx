@@ -7,23 +7,22 @@ import { formatCount } from "@hotcue/core/labels";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import CancelEventDialog from "@/src/app/(admin)/eventDetail/CancelEventDialog";
-import {
-  EVENT_REMOVAL_MESSAGE,
-  eventFormProps,
-} from "@/src/app/(admin)/events/eventResource";
-import EventStatusBadge from "@/src/app/(admin)/events/EventStatusBadge";
 import ResourceFormModal from "@/src/components/AdminResourcePage/ResourceFormModal";
+import ResourceRemovalDialog from "@/src/components/AdminResourcePage/ResourceRemovalDialog";
 import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
-import ConfirmDialog from "@/src/components/ConfirmDialog";
 import Divider from "@/src/components/Divider";
 import EventArtwork from "@/src/components/EventArtwork";
+import {
+  EVENT_REMOVAL_MESSAGE,
+  eventFormProps,
+} from "@/src/components/EventFields/eventResource";
+import EventStatusBadge from "@/src/components/EventStatusBadge";
 import EventTimeRow from "@/src/components/EventTimeRow";
 import IconRow from "@/src/components/IconRow";
 import Row from "@/src/components/Row";
 import { radii, spacing } from "@/src/constants/layout";
-import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { formatPrice } from "@/src/lib/events";
 import { useAppNavigation } from "@/src/lib/navigation";
 import { useProfile } from "@/src/lib/profile";
@@ -37,10 +36,6 @@ export default function DetailsTab({ event, totals }: Props): ReactElement {
   const { isCompact } = useLayout();
   const buttonStyle = isCompact && styles.compactButton;
   const [dialog, setDialog] = useState<"edit" | "cancel" | "remove">();
-  const removeMutation = useEndpointMutation(adminEventEndpoints.remove, {
-    successMessage: "The event was removed",
-    onSuccess: () => replaceScreen("AdminEvents"),
-  });
 
   function closeDialog(): void {
     setDialog(undefined);
@@ -103,14 +98,13 @@ export default function DetailsTab({ event, totals }: Props): ReactElement {
         />
       )}
       {dialog === "remove" && (
-        <ConfirmDialog
-          title={`Remove ${event.title}?`}
+        <ResourceRemovalDialog
+          endpoint={adminEventEndpoints.remove}
+          noun="event"
+          id={event.id}
+          name={event.title}
           message={EVENT_REMOVAL_MESSAGE}
-          confirmLabel="Remove"
-          isDestructive
-          onConfirm={() =>
-            removeMutation.mutateAsync({ params: { id: event.id } })
-          }
+          onRemoved={() => replaceScreen("AdminEvents")}
           onClose={closeDialog}
         />
       )}

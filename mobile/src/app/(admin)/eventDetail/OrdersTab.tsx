@@ -1,10 +1,10 @@
 import { adminOrderEndpoints, type OrderFilter } from "@hotcue/core/api/orders";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import OrdersTable from "@/src/app/(admin)/eventDetail/OrdersTable";
 import ChipGroup from "@/src/components/ChipGroup";
 import EmptyState from "@/src/components/EmptyState";
 import ExportButton from "@/src/components/ExportButton";
+import OrdersTable from "@/src/components/OrdersTable";
 import Row from "@/src/components/Row";
 import SearchBar from "@/src/components/SearchBar";
 import type { Option } from "@/src/lib/options";

@@ -1,11 +1,11 @@
 import type { EventTotals, VenueEvent } from "@hotcue/core/api/events";
 import { formatCount } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
-import OrdersTable from "@/src/app/(admin)/eventDetail/OrdersTable";
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
 import LoadingState from "@/src/components/LoadingState";
 import Notice from "@/src/components/Notice";
+import OrdersTable from "@/src/components/OrdersTable";
 import ProgressBar from "@/src/components/ProgressBar";
 
 type Props = { event: VenueEvent; refundCounts: EventTotals["refundCounts"] };

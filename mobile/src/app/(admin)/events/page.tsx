@@ -3,18 +3,17 @@ import { adminOrderEndpoints } from "@hotcue/core/api/orders";
 import { formatRelativeDate } from "@hotcue/core/time/format";
 import { getCalendarDate, getWallClockTime } from "@hotcue/core/time/venueTime";
 import { useState, type ReactElement } from "react";
+import AdminResourcePage from "@/src/components/AdminResourcePage";
+import Button from "@/src/components/Button";
+import type { Column } from "@/src/components/DataTable/types";
+import EmptyState from "@/src/components/EmptyState";
 import {
   EVENT_REMOVAL_MESSAGE,
   eventFormProps,
-} from "@/src/app/(admin)/events/eventResource";
-import EventStatusBadge from "@/src/app/(admin)/events/EventStatusBadge";
-import AdminResourcePage from "@/src/components/AdminResourcePage";
-import Button from "@/src/components/Button";
-import ChipGroup from "@/src/components/ChipGroup";
-import type { Column } from "@/src/components/DataTable/types";
-import EmptyState from "@/src/components/EmptyState";
+} from "@/src/components/EventFields/eventResource";
+import EventStatusBadge from "@/src/components/EventStatusBadge";
 import ExportButton from "@/src/components/ExportButton";
-import SearchBar from "@/src/components/SearchBar";
+import FilterRow from "@/src/components/FilterRow";
 import { formatPrice } from "@/src/lib/events";
 import { useAppNavigation } from "@/src/lib/navigation";
 import { useProfile } from "@/src/lib/profile";
@@ -91,8 +90,9 @@ export default function AdminEventsPage(): ReactElement {
         />
       }
     >
-      <SearchBar placeholder="Search events" onSearch={setSearch} />
-      <ChipGroup
+      <FilterRow
+        placeholder="Search events"
+        onSearch={setSearch}
         label="Period"
         options={PERIOD_OPTIONS}
         value={period}

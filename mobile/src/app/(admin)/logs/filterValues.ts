@@ -14,6 +14,7 @@ import {
 import { validateDateRange } from "@hotcue/core/rules/dateRange";
 import { formatDate } from "@hotcue/core/time/format";
 import { z } from "zod";
+import { refineWithRule } from "@/src/lib/forms/refineWithRule";
 import { listLabelOptions, type Option } from "@/src/lib/options";
 
 export type LogTab = "scans" | "unlocks" | "changes";
@@ -22,8 +23,8 @@ const scanFields = logEndpoints.exportScans.query.shape;
 const unlockFields = logEndpoints.exportUnlocks.query.shape;
 
 /** The filters of all tabs, so that the member and the dates persist across them. */
-export const filterValuesSchema = z
-  .object({
+export const filterValuesSchema = refineWithRule(
+  z.object({
     member: z.object({ id: z.string(), name: z.string() }).nullish(),
     from: calendarDateSchema.nullish(),
     to: calendarDateSchema.nullish(),
@@ -32,19 +33,11 @@ export const filterValuesSchema = z
     method: scanFields.method.nullable(),
     unlockResult: unlockFields.result.nullable(),
     doorId: unlockFields.doorId.nullable(),
-  })
-  .superRefine(({ from, to }, context) => {
-    const refusal = validateDateRange({
-      from: from ?? undefined,
-      to: to ?? undefined,
-    });
-    if (refusal)
-      context.addIssue({
-        code: "custom",
-        path: ["to"],
-        message: refusal.message,
-      });
-  });
+  }),
+  ({ from, to }) =>
+    validateDateRange({ from: from ?? undefined, to: to ?? undefined }),
+);
+
 export type FilterValues = z.output<typeof filterValuesSchema>;
 
 export type SelectFilter = {

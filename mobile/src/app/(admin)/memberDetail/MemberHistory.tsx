@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
-import OrdersTable from "@/src/app/(admin)/eventDetail/OrdersTable";
 import BookingsTable from "@/src/app/(admin)/memberDetail/BookingsTable";
 import GuestPassesTable from "@/src/app/(admin)/memberDetail/GuestPassesTable";
 import AuditLogTable from "@/src/components/AuditLogTable";
 import ChipGroup from "@/src/components/ChipGroup";
 import EmptyState from "@/src/components/EmptyState";
+import OrdersTable from "@/src/components/OrdersTable";
 import ScanLogTable from "@/src/components/ScanLogTable";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import UnlockLogTable from "@/src/components/UnlockLogTable";

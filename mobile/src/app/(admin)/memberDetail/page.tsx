@@ -1,13 +1,12 @@
 import { adminUserEndpoints } from "@hotcue/core/api/users";
 import { formatUserName } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import DoorConditionsCard from "@/src/app/(admin)/memberDetail/DoorConditionsCard";
 import MemberHistory from "@/src/app/(admin)/memberDetail/MemberHistory";
 import ProfileCard from "@/src/app/(admin)/memberDetail/ProfileCard";
+import CardColumns from "@/src/components/CardColumns";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
-import { spacing } from "@/src/constants/layout";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 import { useScreenParams } from "@/src/lib/navigation";
 import { useLayout } from "@/src/lib/useLayout";
@@ -26,14 +25,10 @@ export default function AdminMemberDetailPage(): ReactElement {
       <QueryState query={query}>
         {(member) => (
           <>
-            <View style={[styles.cards, !isCompact && styles.columns]}>
-              <View style={!isCompact && styles.profile}>
-                <ProfileCard member={member} />
-              </View>
-              <View style={!isCompact && styles.doors}>
-                <DoorConditionsCard userId={member.id} />
-              </View>
-            </View>
+            <CardColumns weights={[2, 3]}>
+              <ProfileCard member={member} />
+              <DoorConditionsCard userId={member.id} />
+            </CardColumns>
             <MemberHistory key={member.id} userId={member.id} />
           </>
         )}
@@ -41,10 +36,3 @@ export default function AdminMemberDetailPage(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
-  columns: { flexDirection: "row" },
-  profile: { flex: 2 },
-  doors: { flex: 3 },
-});

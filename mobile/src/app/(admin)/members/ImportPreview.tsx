@@ -1,15 +1,13 @@
 import type { ImportReport } from "@hotcue/core/api/memberImport";
 import { formatCount, formatUserName } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
 import Badge from "@/src/components/Badge";
+import CountTiles from "@/src/components/CountTiles";
 import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
 import Notice from "@/src/components/Notice";
 import Row from "@/src/components/Row";
-import { colors } from "@/src/constants/colors";
-import { radii, spacing } from "@/src/constants/layout";
 import { formatExpiry } from "@/src/lib/members";
 
 type Props = { report: ImportReport };
@@ -112,40 +110,31 @@ function renderChanges({
 }
 
 export default function ImportPreview({ report }: Props): ReactElement {
-  const counts = {
-    new: report.createdCount,
-    changed: report.updatedCount,
-    unchanged: report.unchangedCount,
-  };
   return (
     <>
-      <Row>
-        {Object.entries(counts).map(([label, count]) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${count} ${label}`}
-            style={styles.count}
-          >
-            <AppText variant="price" color="text">
-              {count.toLocaleString("en-US")}
-            </AppText>
-            <AppText variant="secondary">{label}</AppText>
-          </View>
-        ))}
-      </Row>
+      <CountTiles
+        tiles={[
+          {
+            label: "New",
+            count: report.createdCount,
+            icon: "user-plus",
+            iconColor: "success",
+          },
+          {
+            label: "Changed",
+            count: report.updatedCount,
+            icon: "edit",
+            iconColor: "action",
+          },
+          {
+            label: "Unchanged",
+            count: report.unchangedCount,
+            icon: "check",
+            iconColor: "textSecondary",
+          },
+        ]}
+      />
       {report.errorCount > 0 ? renderErrors(report) : renderChanges(report)}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  count: {
-    alignItems: "center",
-    backgroundColor: colors.surfaceMuted,
-    borderRadius: radii.md,
-    flex: 1,
-    paddingVertical: spacing.md,
-  },
-});

@@ -1,12 +1,8 @@
 import type { UserCounts, UserFilter } from "@hotcue/core/api/users";
 import { formatNumber, USER_STATUS_LABELS } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import ChipGroup from "@/src/components/ChipGroup";
-import Row from "@/src/components/Row";
-import SearchBar from "@/src/components/SearchBar";
+import FilterRow from "@/src/components/FilterRow";
 import type { Option } from "@/src/lib/options";
-import { useLayout } from "@/src/lib/useLayout";
 
 const FILTER_OPTIONS: Option<UserFilter | undefined>[] = [
   { value: undefined, label: "All" },
@@ -34,7 +30,6 @@ export default function MemberFilters({
   onFilter,
   onSearch,
 }: Props): ReactElement {
-  const { isCompact } = useLayout();
   const options = FILTER_OPTIONS.map(({ value, label }) => ({
     value,
     label: counts
@@ -42,21 +37,13 @@ export default function MemberFilters({
       : label,
   }));
   return (
-    <Row isWrapping={!isCompact} style={isCompact && styles.stacked}>
-      <View style={!isCompact && styles.search}>
-        <SearchBar placeholder="Search by name or e-mail" onSearch={onSearch} />
-      </View>
-      <ChipGroup
-        label="Status"
-        options={options}
-        value={filter}
-        onChange={onFilter}
-      />
-    </Row>
+    <FilterRow
+      placeholder="Search by name or e-mail"
+      onSearch={onSearch}
+      label="Status"
+      options={options}
+      value={filter}
+      onChange={onFilter}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  stacked: { alignItems: "stretch", flexDirection: "column" },
-  search: { flex: 1, minWidth: 280 },
-});

@@ -7,6 +7,7 @@ import { PERFORMER_ROLE_LABELS } from "@hotcue/core/labels";
 import { suggestNextSlot } from "@hotcue/core/rules/schedule";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import TimeField from "@/src/app/(admin)/schedule/TimeField";
 import ResourceFormModal from "@/src/components/AdminResourcePage/ResourceFormModal";
 import DateField from "@/src/components/DateField";
 import FieldFrame from "@/src/components/FieldFrame";
@@ -14,7 +15,6 @@ import ImageField from "@/src/components/ImageField";
 import Row from "@/src/components/Row";
 import SelectField from "@/src/components/SelectField";
 import TextField from "@/src/components/TextField";
-import TimeField from "@/src/components/TimeField";
 import type { Form } from "@/src/lib/forms/useZodForm";
 import { listLabelOptions } from "@/src/lib/options";
 

@@ -19,12 +19,11 @@ import CopyWeekButton from "@/src/app/(admin)/schedule/CopyWeekButton";
 import EditableDayCard from "@/src/app/(admin)/schedule/EditableDayCard";
 import SlotFormModal from "@/src/app/(admin)/schedule/SlotFormModal";
 import WeekPicker from "@/src/app/(admin)/schedule/WeekPicker";
+import ResourceRemovalDialog from "@/src/components/AdminResourcePage/ResourceRemovalDialog";
 import Button from "@/src/components/Button";
-import ConfirmDialog from "@/src/components/ConfirmDialog";
 import QueryState from "@/src/components/QueryState";
 import Row from "@/src/components/Row";
 import Screen from "@/src/components/Screen";
-import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 import { useVenueTime } from "@/src/lib/useVenueTime";
 
@@ -38,9 +37,6 @@ export default function AdminSchedulePage(): ReactElement {
   const [slotToRemove, setSlotToRemove] = useState<ScheduleSlot>();
   const weekQuery = useEndpointQuery(scheduleEndpoints.get, {
     query: getDateRange(weekStart, WEEK_DAY_COUNT),
-  });
-  const removeMutation = useEndpointMutation(adminScheduleEndpoints.remove, {
-    successMessage: "The slot was removed",
   });
   const slots = weekQuery.data?.items ?? [];
   const defaultDate = weekStart === getWeekStart(today) ? today : weekStart;
@@ -93,14 +89,12 @@ export default function AdminSchedulePage(): ReactElement {
         />
       )}
       {slotToRemove && (
-        <ConfirmDialog
-          title={`Remove ${slotToRemove.performerName}?`}
+        <ResourceRemovalDialog
+          endpoint={adminScheduleEndpoints.remove}
+          noun="slot"
+          id={slotToRemove.id}
+          name={slotToRemove.performerName}
           message={`${formatDate(slotToRemove.date, "long")}, ${formatSlotSummary(slotToRemove)}. Members will no longer see this slot${slotToRemove.graphicUrl ? " or its graphic" : ""}.`}
-          confirmLabel="Remove"
-          isDestructive
-          onConfirm={() =>
-            removeMutation.mutateAsync({ params: { id: slotToRemove.id } })
-          }
           onClose={() => setSlotToRemove(undefined)}
         />
       )}

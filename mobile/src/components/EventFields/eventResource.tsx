@@ -3,8 +3,8 @@ import {
   type EventInput,
   type VenueEvent,
 } from "@hotcue/core/api/events";
-import EventFields from "@/src/app/(admin)/events/EventFields";
 import type { ResourceFormProps } from "@/src/components/AdminResourcePage/ResourceFormModal";
+import EventFields from "@/src/components/EventFields";
 
 export const EVENT_REMOVAL_MESSAGE =
   "It disappears from the app. Its orders stay in the order export.";

@@ -6,15 +6,14 @@ import {
 import { ORDER_STATE_LABELS, REFUND_STATE_LABELS } from "@hotcue/core/labels";
 import { formatDateTime } from "@hotcue/core/time/format";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
-import RefundDialog from "@/src/app/(admin)/eventDetail/RefundDialog";
-import { SALES_POLLING } from "@/src/app/(admin)/eventDetail/salesPolling";
 import AppText from "@/src/components/AppText";
 import Badge from "@/src/components/Badge";
 import Button from "@/src/components/Button";
 import DataTable from "@/src/components/DataTable";
+import AnnotatedCell from "@/src/components/DataTable/AnnotatedCell";
 import type { Column } from "@/src/components/DataTable/types";
-import Row from "@/src/components/Row";
+import RefundDialog from "@/src/components/OrdersTable/RefundDialog";
+import { SALES_POLLING } from "@/src/components/OrdersTable/salesPolling";
 import {
   ORDER_STATE_TONES,
   REFUND_STATE_TONES,
@@ -28,12 +27,9 @@ type Props = { label: string; filter: OrderFilter; empty: ReactElement };
 
 function renderBuyer({ buyerName, buyerEmail }: AdminOrder): ReactElement {
   return (
-    <View>
+    <AnnotatedCell note={buyerEmail === buyerName ? null : buyerEmail}>
       <AppText variant="bodyStrong">{buyerName}</AppText>
-      {buyerEmail !== null && buyerEmail !== buyerName && (
-        <AppText variant="secondary">{buyerEmail}</AppText>
-      )}
-    </View>
+    </AnnotatedCell>
   );
 }
 
@@ -55,15 +51,12 @@ function renderStatus({
       />
     );
   return (
-    <Row gap="xs" isWrapping>
+    <AnnotatedCell note={refundFailureMessage}>
       <Badge
         label={REFUND_STATE_LABELS[refundState]}
         tone={REFUND_STATE_TONES[refundState]}
       />
-      {refundFailureMessage !== null && (
-        <AppText variant="secondary">{refundFailureMessage}</AppText>
-      )}
-    </Row>
+    </AnnotatedCell>
   );
 }
 

@@ -3,16 +3,20 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/src/constants/layout";
 import { useLayout } from "@/src/lib/useLayout";
 
-type Props = { children: ReactNode };
+type Props = {
+  /** The relative width of each column. The default is 1. */
+  weights?: readonly number[];
+  children: ReactNode;
+};
 
-/** Stacks cards on a phone, and gives each an equal column on a wider screen. */
-export default function CardColumns({ children }: Props): ReactNode {
+/** Stacks cards on a phone, and gives each a column on a wider screen. */
+export default function CardColumns({ weights, children }: Props): ReactNode {
   const { isCompact } = useLayout();
   if (isCompact) return children;
   return (
     <View style={styles.columns}>
-      {Children.map(children, (child) => (
-        <View style={styles.column}>{child}</View>
+      {Children.map(children, (child, index) => (
+        <View style={{ flex: weights?.[index] ?? 1 }}>{child}</View>
       ))}
     </View>
   );
@@ -20,5 +24,4 @@ export default function CardColumns({ children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", gap: spacing.md },
-  column: { flex: 1 },
 });
