@@ -8,7 +8,9 @@ import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
 type Props = {
   title: string;
   icon: IconName;
-  isActive: boolean;
+  isActive?: boolean;
+  /** Set for an item that shows and hides other items. */
+  isExpanded?: boolean;
   onPress: () => void;
 };
 
@@ -16,6 +18,7 @@ export default function DrawerItem({
   title,
   icon,
   isActive,
+  isExpanded,
   onPress,
 }: Props): ReactElement {
   const color = isActive ? "textInverse" : "text";
@@ -23,6 +26,7 @@ export default function DrawerItem({
     <Pressable
       role="button"
       aria-current={isActive ? "page" : undefined}
+      aria-expanded={isExpanded}
       onPress={onPress}
       style={({ pressed, hovered }) => [
         styles.item,
@@ -34,6 +38,12 @@ export default function DrawerItem({
       <AppText variant="label" color={color} style={styles.title}>
         {title}
       </AppText>
+      {isExpanded !== undefined && (
+        <Icon
+          name={isExpanded ? "chevron-up" : "chevron-down"}
+          color="textSecondary"
+        />
+      )}
     </Pressable>
   );
 }

@@ -1,6 +1,7 @@
+import { hasRole } from "@hotcue/core/rules/membership";
 import type { DrawerContentComponentProps } from "@react-navigation/drawer";
 import { findFocusedRoute } from "@react-navigation/native";
-import { useRef, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DrawerItem from "@/src/app/navigation/DrawerItem";
@@ -13,6 +14,7 @@ import Logo from "@/src/components/Logo";
 import { colors } from "@/src/constants/colors";
 import { spacing } from "@/src/constants/layout";
 import { TABS_ROUTE_NAME, type ScreenPlacement } from "@/src/lib/navigation";
+import { useProfile } from "@/src/lib/profile";
 
 /** A screen without a menu item activates the item whose path is a prefix of its own. */
 function findActiveScreen(
@@ -39,12 +41,8 @@ export default function DrawerMenu({
     allowedScreens,
     findFocusedRoute(state)?.name,
   );
-  const scrollerRef = useRef<ScrollView>(null);
-
-  function revealActiveSection(): void {
-    if (activeScreen?.placement === "manage")
-      scrollerRef.current?.scrollToEnd({ animated: false });
-  }
+  const isAdmin = hasRole(useProfile().user, "admin");
+  const [isExpanded, setIsExpanded] = useState<boolean>();
 
   function openMenuScreen({ name, placement }: NamedScreen): void {
     const target =
@@ -69,7 +67,15 @@ export default function DrawerMenu({
       ));
   }
 
+  const [homeItem, ...memberItems] = [
+    ...renderItems("tab"),
+    ...renderItems("member"),
+  ];
   const manageItems = renderItems("manage");
+  // An admin's whole menu is taller than a laptop screen, so the member pages collapse.
+  const areMemberItemsVisible =
+    !isAdmin ||
+    (isExpanded ?? memberItems.some(({ key }) => key === activeScreen?.name));
   return (
     <View
       role="navigation"
@@ -82,13 +88,19 @@ export default function DrawerMenu({
       <View style={styles.logo}>
         <Logo size={28} />
       </View>
-      <ScrollView
-        ref={scrollerRef}
-        onContentSizeChange={revealActiveSection}
-        contentContainerStyle={styles.items}
-      >
-        {renderItems("tab")}
-        {renderItems("member")}
+      <ScrollView contentContainerStyle={styles.items}>
+        {homeItem}
+        {isAdmin && (
+          <DrawerItem
+            title="Member pages"
+            icon="user"
+            isExpanded={areMemberItemsVisible}
+            onPress={() => setIsExpanded(!areMemberItemsVisible)}
+          />
+        )}
+        {areMemberItemsVisible && (
+          <View style={isAdmin && styles.nestedItems}>{memberItems}</View>
+        )}
         {manageItems.length > 0 && (
           <View role="group" aria-label="Manage">
             <AppText
@@ -111,6 +123,7 @@ const styles = StyleSheet.create({
   menu: { flex: 1 },
   logo: { padding: spacing.xl, paddingBottom: spacing.lg },
   items: { paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
+  nestedItems: { paddingLeft: spacing.md },
   sectionTitle: {
     fontSize: 12,
     paddingBottom: spacing.xs,
