@@ -5,6 +5,7 @@ import {
   parseDecimalAmount,
 } from "@hotcue/core/money";
 import { hasEventEnded } from "@hotcue/core/rules/events";
+import { formatDateTimeRange } from "@hotcue/core/time/format";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import DateTimeField from "@/src/components/DateTimeField";
@@ -35,7 +36,7 @@ export default function EventFields({
   form: { control },
   event,
 }: Props): ReactElement {
-  const { currency } = useProfile().venue;
+  const { currency, timeZone } = useProfile().venue;
   const { now } = useVenueTime();
   const [startsAt, endsAt, priceCents] = useWatch({
     control,
@@ -54,7 +55,11 @@ export default function EventFields({
         control={control}
         name="endsAt"
         label="End"
-        hint="For a night that runs past midnight, choose the next day."
+        hint={
+          startsAt && endsAt > startsAt
+            ? `Listed as: ${formatDateTimeRange(startsAt, endsAt, timeZone)}`
+            : "For a night that runs past midnight, choose the next day."
+        }
       />
       {isHolderMailDue && (
         <Notice

@@ -112,6 +112,11 @@ export default function MemberFormModal({
             control={control}
             name="tierId"
             label="Tier"
+            hint={
+              items.length === 0
+                ? "Add a tier under Tiers to activate members."
+                : undefined
+            }
             nullLabel="No tier"
             options={listTierOptions(items, member)}
           />
