@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   StyleSheet,
   View,

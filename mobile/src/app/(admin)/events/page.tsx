@@ -1,7 +1,6 @@
 import type { VenueEvent } from "@hotcue/core/api/events";
 import { adminOrderEndpoints } from "@hotcue/core/api/orders";
-import { formatRelativeDate } from "@hotcue/core/time/format";
-import { getCalendarDate, getWallClockTime } from "@hotcue/core/time/venueTime";
+import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
 import { useState, type ReactElement } from "react";
 import AdminResourcePage from "@/src/components/AdminResourcePage";
 import Button from "@/src/components/Button";
@@ -26,7 +25,7 @@ const PERIOD_OPTIONS = [
 
 export default function AdminEventsPage(): ReactElement {
   const { openScreen } = useAppNavigation();
-  const { currency, timeZone } = useProfile().venue;
+  const { currency } = useProfile().venue;
   const venueTime = useVenueTime();
   const [period, setPeriod] = useState<"upcoming" | "past">("upcoming");
   const [search, setSearch] = useState("");
@@ -35,8 +34,7 @@ export default function AdminEventsPage(): ReactElement {
     {
       title: "Starts",
       flex: 1.4,
-      renderCell: ({ startsAt }) =>
-        `${formatRelativeDate(getCalendarDate(startsAt, timeZone), venueTime)}, ${getWallClockTime(startsAt, timeZone)}`,
+      renderCell: ({ startsAt }) => formatRelativeDateTime(startsAt, venueTime),
     },
     {
       title: "Price",
