@@ -140,6 +140,7 @@ const styles = StyleSheet.create({
   dateLabel: {
     left: "50%",
     marginLeft: -DATE_LABEL_WIDTH / 2,
+    maxWidth: DATE_LABEL_WIDTH,
     width: DATE_LABEL_WIDTH,
     position: "absolute",
     top: PLOT_HEIGHT + 6,
