@@ -25,8 +25,7 @@ type Props<Item, Values extends FieldValues, Output> = ResourceFormProps<
   empty: ReactElement;
   /** Extra query parameters of the list request. */
   filters?: Record<string, string | undefined>;
-  /** Extra buttons beside "Add". */
-  actions?: ReactNode;
+  secondaryActions?: ReactNode;
   /** Extra buttons before a row's edit and remove buttons. */
   renderActions?: (item: NoInfer<Item>) => ReactNode;
   /** Shown above the table. */
@@ -45,7 +44,7 @@ export default function AdminResourcePage<
   removalMessage,
   empty,
   filters = {},
-  actions,
+  secondaryActions,
   renderActions,
   children,
   ...formProps
@@ -80,15 +79,13 @@ export default function AdminResourcePage<
     <Screen
       title={title}
       width="wide"
-      actions={
-        <>
-          {actions}
-          <Button
-            label={`Add ${noun}`}
-            icon="plus"
-            onPress={() => setEditor({ item: null })}
-          />
-        </>
+      secondaryActions={secondaryActions}
+      action={
+        <Button
+          label={`Add ${noun}`}
+          icon="plus"
+          onPress={() => setEditor({ item: null })}
+        />
       }
     >
       {children}

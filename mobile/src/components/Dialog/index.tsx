@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingTop: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
   body: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   footer: {
     borderTopColor: colors.border,

@@ -1,50 +1,63 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import AppText from "@/src/components/AppText";
+import ButtonRow from "@/src/components/ButtonRow";
 import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
 import { CONTROL_HEIGHT } from "@/src/constants/layout";
 import { useAppNavigation, useScreenPlacement } from "@/src/lib/navigation";
 import { useLayout } from "@/src/lib/useLayout";
 
-type Props = { title: string | undefined; actions: ReactNode };
+type Props = {
+  title: string | undefined;
+  action: ReactNode;
+  secondaryActions: ReactNode;
+};
 
 export default function TitleRow({
   title,
-  actions,
+  action,
+  secondaryActions,
 }: Props): ReactElement | null {
   const { goBack } = useAppNavigation();
-  const { hasPermanentDrawer } = useLayout();
+  const { hasPermanentDrawer, isCompact } = useLayout();
   // The permanent drawer replaces the header bar, which otherwise holds the back button.
   const hasBackButton = useScreenPlacement() === "hidden" && hasPermanentDrawer;
-  if (!title && !actions && !hasBackButton) return null;
+  if (!title && !action && !hasBackButton) return null;
   return (
-    <Row isWrapping justify="space-between">
-      <Row style={[styles.shrinking, hasPermanentDrawer && styles.tall]}>
-        {hasBackButton && (
-          <IconButton
-            icon="arrow-left"
-            label="Go back"
-            color="purple"
-            size={24}
-            onPress={goBack}
-          />
-        )}
-        {title ? (
-          <AppText
-            variant={hasPermanentDrawer ? "hero" : "pageTitle"}
-            style={styles.shrinking}
-          >
-            {title}
-          </AppText>
-        ) : null}
+    <>
+      <Row isWrapping>
+        <Row style={[styles.heading, hasPermanentDrawer && styles.tall]}>
+          {hasBackButton && (
+            <IconButton
+              icon="arrow-left"
+              label="Go back"
+              color="purple"
+              size={24}
+              onPress={goBack}
+            />
+          )}
+          {title ? (
+            <AppText
+              variant={hasPermanentDrawer ? "hero" : "pageTitle"}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+          ) : null}
+        </Row>
+        {!isCompact && secondaryActions}
+        {action}
       </Row>
-      {actions ? <Row isWrapping>{actions}</Row> : null}
-    </Row>
+      {isCompact && secondaryActions ? (
+        <ButtonRow>{secondaryActions}</ButtonRow>
+      ) : null}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1 },
+  heading: { flex: 1, minWidth: 120 },
+  title: { flexShrink: 1 },
   tall: { minHeight: CONTROL_HEIGHT },
 });

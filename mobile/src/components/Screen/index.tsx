@@ -21,8 +21,10 @@ import { usePullToRefresh } from "@/src/lib/usePullToRefresh";
 
 type Props = {
   title?: string;
-  /** Buttons beside the title. */
-  actions?: ReactNode;
+  /** The main button, beside the title. */
+  action?: ReactNode;
+  /** Buttons before `action`, or below the title on a phone. */
+  secondaryActions?: ReactNode;
   /** Stays at the bottom while the body scrolls. */
   footer?: ReactNode;
   width?: keyof typeof contentWidths;
@@ -33,7 +35,8 @@ type Props = {
 
 export default function Screen({
   title,
-  actions,
+  action,
+  secondaryActions,
   footer,
   width = "narrow",
   isScrollable = true,
@@ -63,7 +66,11 @@ export default function Screen({
       role="main"
       style={[columnStyle, isScrollable ? styles.section : styles.fill]}
     >
-      <TitleRow title={title} actions={actions} />
+      <TitleRow
+        title={title}
+        action={action}
+        secondaryActions={secondaryActions}
+      />
       {children}
     </View>
   );

@@ -43,7 +43,12 @@ export default function SearchBar({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[inputStyles.box, inputStyles.text, styles.input]}
+        style={[
+          inputStyles.box,
+          inputStyles.text,
+          styles.input,
+          text !== "" && styles.clearableInput,
+        ]}
       />
       <View style={styles.searchIcon}>
         <Icon name="search" size={20} color="textSecondary" />
@@ -64,7 +69,8 @@ export default function SearchBar({
 
 const styles = StyleSheet.create({
   bar: { justifyContent: "center" },
-  input: { borderColor: colors.border, paddingHorizontal: MIN_TARGET_SIZE },
+  input: { borderColor: colors.border, paddingLeft: MIN_TARGET_SIZE },
+  clearableInput: { paddingRight: MIN_TARGET_SIZE },
   searchIcon: { left: 14, pointerEvents: "none", position: "absolute" },
   clearButton: { position: "absolute", right: 2 },
 });

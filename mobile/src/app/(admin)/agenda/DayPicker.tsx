@@ -6,6 +6,7 @@ import Button from "@/src/components/Button";
 import DateTimeInput from "@/src/components/DateTimeInput";
 import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
+import { useLayout } from "@/src/lib/useLayout";
 
 type Props = { value: string; today: string; onChange: (date: string) => void };
 
@@ -14,6 +15,7 @@ export default function DayPicker({
   today,
   onChange,
 }: Props): ReactElement {
+  const { isCompact } = useLayout();
   // Differs from `value` while a typed date is incomplete.
   const [inputValue, setInputValue] = useState<string | null>(value);
 
@@ -48,6 +50,7 @@ export default function DayPicker({
       <Button
         label="Today"
         variant="secondary"
+        style={isCompact && styles.compactButton}
         onPress={() => changeDate(today)}
       />
     </Row>
@@ -56,4 +59,5 @@ export default function DayPicker({
 
 const styles = StyleSheet.create({
   input: { flexBasis: 140, flexGrow: 1, maxWidth: 200 },
+  compactButton: { flexGrow: 1 },
 });

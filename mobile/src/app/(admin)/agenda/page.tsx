@@ -25,7 +25,7 @@ export default function AdminAgendaPage(): ReactElement {
     <Screen
       title="Studio agenda"
       width="wide"
-      actions={
+      action={
         studios.length > 0 && (
           <Button
             label="Close a studio"

@@ -59,7 +59,7 @@ export default function AdminEventsPage(): ReactElement {
       columns={columns}
       filters={{ period, search: search || undefined }}
       getItemName={({ title }) => title}
-      actions={
+      secondaryActions={
         <ExportButton
           label="Export orders"
           endpoint={adminOrderEndpoints.export}

@@ -51,7 +51,7 @@ export default function FilterBar({
 
   return (
     <>
-      <Row isWrapping>
+      <Row>
         <View style={styles.search}>
           <SearchBar
             key={searchBarKey}
@@ -92,4 +92,4 @@ export default function FilterBar({
   );
 }
 
-const styles = StyleSheet.create({ search: { flex: 1, minWidth: 200 } });
+const styles = StyleSheet.create({ search: { flex: 1 } });

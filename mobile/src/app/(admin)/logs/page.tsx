@@ -38,7 +38,7 @@ export default function LogsPage(): ReactElement {
     <Screen
       title="Logs"
       width="wide"
-      actions={
+      action={
         <ExportButton
           endpoint={EXPORT_ENDPOINTS[tab]}
           input={{ query: filters[tab] }}

@@ -25,7 +25,6 @@ import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 import { formatExpiry } from "@/src/lib/members";
 import { useScreenParams } from "@/src/lib/navigation";
-import { useLayout } from "@/src/lib/useLayout";
 
 const COLUMNS: Column<AdminUser>[] = [
   {
@@ -34,9 +33,10 @@ const COLUMNS: Column<AdminUser>[] = [
     renderCell: (member) => <MemberLink member={member} />,
   },
   { title: "E-mail", flex: 2.4, renderCell: (member) => member.email },
-  { title: "Tier", renderCell: (member) => member.tierName },
+  { title: "Tier", flex: 1.1, renderCell: (member) => member.tierName },
   {
     title: "Status",
+    flex: 1.25,
     renderCell: ({ status }) => (
       <Badge
         label={USER_STATUS_LABELS[status]}
@@ -44,12 +44,11 @@ const COLUMNS: Column<AdminUser>[] = [
       />
     ),
   },
-  { title: "Valid through", renderCell: formatExpiry },
+  { title: "Valid through", flex: 1.2, renderCell: formatExpiry },
 ];
 
 export default function AdminMembersPage(): ReactElement {
   const navigation = useNavigation();
-  const { isCompact } = useLayout();
   const filter = parseFilter(useScreenParams<"AdminMembers">().filter);
   const [search, setSearch] = useState("");
   const [dialogState, setDialogState] = useState<MemberDialogState>();
@@ -64,36 +63,31 @@ export default function AdminMembersPage(): ReactElement {
     { placeholderData: keepPreviousData },
   );
 
-  const importButton = (
-    <Button
-      label="Import"
-      icon="upload"
-      variant="secondary"
-      onPress={() => setIsImportOpen(true)}
-    />
-  );
-  const exportButton = (
-    <ExportButton
-      endpoint={adminUserEndpoints.export}
-      input={input}
-      fileName="members"
-    />
-  );
-
   return (
     <Screen
       title="Members"
       width="wide"
-      actions={
-        <>
-          {!isCompact && importButton}
-          {!isCompact && exportButton}
-          <Button
-            label="Add member"
-            icon="plus"
-            onPress={() => setDialogState({ action: "add" })}
-          />
-        </>
+      secondaryActions={[
+        <Button
+          key="import"
+          label="Import"
+          icon="upload"
+          variant="secondary"
+          onPress={() => setIsImportOpen(true)}
+        />,
+        <ExportButton
+          key="export"
+          endpoint={adminUserEndpoints.export}
+          input={input}
+          fileName="members"
+        />,
+      ]}
+      action={
+        <Button
+          label="Add member"
+          icon="plus"
+          onPress={() => setDialogState({ action: "add" })}
+        />
       }
     >
       {isCompact && (

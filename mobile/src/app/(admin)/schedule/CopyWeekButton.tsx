@@ -40,14 +40,12 @@ export default function CopyWeekButton({
   });
   return (
     <>
-      {slotCount > 0 && (
-        <Button
-          label="Copy week forward"
-          icon="copy"
-          variant="secondary"
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
+      <Button
+        label="Copy week forward"
+        icon="copy"
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           title={`Copy ${formatCount(slotCount, "slot")} to the week of ${formatDate(targetWeekStart, "dayMonth")}?`}

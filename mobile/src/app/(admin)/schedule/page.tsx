@@ -45,19 +45,21 @@ export default function AdminSchedulePage(): ReactElement {
     <Screen
       title="Schedule editor"
       width="wide"
-      actions={
-        <>
+      secondaryActions={
+        slots.length > 0 && (
           <CopyWeekButton
             weekStart={weekStart}
             slotCount={slots.length}
             onCopied={setWeekStart}
           />
-          <Button
-            label="Add slot"
-            icon="plus"
-            onPress={() => setEditor({ slot: null, date: defaultDate })}
-          />
-        </>
+        )
+      }
+      action={
+        <Button
+          label="Add slot"
+          icon="plus"
+          onPress={() => setEditor({ slot: null, date: defaultDate })}
+        />
       }
     >
       <WeekPicker

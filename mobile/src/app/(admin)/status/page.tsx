@@ -14,7 +14,7 @@ export default function StatusPage(): ReactElement {
     <Screen
       title="System status"
       width="wide"
-      actions={
+      action={
         <Button
           label="Check again"
           icon="refresh-cw"

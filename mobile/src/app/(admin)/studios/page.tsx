@@ -34,7 +34,7 @@ export default function AdminStudiosPage(): ReactElement {
         { title: "Name", renderCell: (studio) => studio.name },
         { title: "Door", renderCell: renderDoor },
       ]}
-      actions={
+      secondaryActions={
         <Button
           label="Agenda"
           icon="clock"

@@ -3,6 +3,7 @@ import { MAX_PAGE_SIZE } from "@hotcue/core/api/paging";
 import type { TierInput } from "@hotcue/core/api/tiers";
 import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
 import Checkbox from "@/src/components/Checkbox";
 import FieldFrame from "@/src/components/FieldFrame";
 import Notice from "@/src/components/Notice";
@@ -59,12 +60,14 @@ export default function TierDoorsField({ control }: Props): ReactElement {
             />
           ) : (
             doors.map(({ id, name }) => (
-              <Row key={id} justify="space-between">
-                <Checkbox
-                  label={name}
-                  value={doorIds.includes(id)}
-                  onChange={(isIncluded) => toggleDoor(id, isIncluded)}
-                />
+              <Row key={id}>
+                <View style={styles.door}>
+                  <Checkbox
+                    label={name}
+                    value={doorIds.includes(id)}
+                    onChange={(isIncluded) => toggleDoor(id, isIncluded)}
+                  />
+                </View>
                 {doorIds.includes(id) && (
                   <Checkbox
                     label={bookingFrame.label}
@@ -85,3 +88,5 @@ export default function TierDoorsField({ control }: Props): ReactElement {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ door: { flex: 1, minWidth: 100 } });
