@@ -4,7 +4,7 @@ import {
   type OrderFilter,
 } from "@hotcue/core/api/orders";
 import { ORDER_STATE_LABELS, REFUND_STATE_LABELS } from "@hotcue/core/labels";
-import { formatDateTime } from "@hotcue/core/time/format";
+import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
 import { useState, type ReactElement } from "react";
 import AppText from "@/src/components/AppText";
 import Badge from "@/src/components/Badge";
@@ -21,7 +21,7 @@ import {
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { formatPrice } from "@/src/lib/events";
-import { useProfile } from "@/src/lib/profile";
+import { useVenueTime } from "@/src/lib/useVenueTime";
 
 type Props = { label: string; filter: OrderFilter; empty: ReactElement };
 
@@ -65,7 +65,7 @@ export default function OrdersTable({
   filter,
   empty,
 }: Props): ReactElement {
-  const { timeZone } = useProfile().venue;
+  const venueTime = useVenueTime();
   const source = usePagedQuery(
     adminOrderEndpoints.list,
     { query: filter },
@@ -95,7 +95,8 @@ export default function OrdersTable({
     {
       title: "Ordered",
       flex: 1.4,
-      renderCell: ({ createdAt }) => formatDateTime(createdAt, timeZone),
+      renderCell: ({ createdAt }) =>
+        formatRelativeDateTime(createdAt, venueTime),
     },
     { title: "Status", flex: 1.8, renderCell: renderStatus },
   ];

@@ -55,7 +55,7 @@ export default function AdminDoorsPage(): ReactElement {
         </>
       )}
       renderActions={(door) => <DoorAvailabilityButton door={door} />}
-      removalMessage="Members can no longer unlock it from the app. Its unlock log is kept."
+      removalMessage="It leaves every tier, and nobody can unlock it from the app. To close it for a while, disable it instead. Its unlock log is kept."
       empty={
         <EmptyState
           icon="key"

@@ -1,5 +1,5 @@
 import type { EventTotals, VenueEvent } from "@hotcue/core/api/events";
-import { formatCount } from "@hotcue/core/labels";
+import { formatCount, formatNumber } from "@hotcue/core/labels";
 import { formatMoney } from "@hotcue/core/money";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -36,13 +36,13 @@ function listTotals({ event, totals }: Props, currency: string): Total[] {
     },
     {
       title: "Tickets",
-      figure: `${ticketCount} of ${event.capacity}`,
+      figure: `${formatNumber(ticketCount)} of ${formatNumber(event.capacity)}`,
       progress: { value: ticketCount, max: event.capacity },
       caption: `${totals.complimentaryTicketCount} on the guest list · ${formatCount(heldSeatCount, "seat")} held in checkout`,
     },
     {
       title: "Checked in",
-      figure: `${checkedInCount} of ${ticketCount}`,
+      figure: `${formatNumber(checkedInCount)} of ${formatNumber(ticketCount)}`,
       progress: { value: checkedInCount, max: ticketCount },
       caption: `${formatCount(ticketCount - checkedInCount, "ticket")} not used`,
     },

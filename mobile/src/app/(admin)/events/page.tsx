@@ -1,5 +1,6 @@
 import type { VenueEvent } from "@hotcue/core/api/events";
 import { adminOrderEndpoints } from "@hotcue/core/api/orders";
+import { formatNumber } from "@hotcue/core/labels";
 import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
 import { useState, type ReactElement } from "react";
 import AdminResourcePage from "@/src/components/AdminResourcePage";
@@ -44,7 +45,8 @@ export default function AdminEventsPage(): ReactElement {
     {
       title: "Tickets",
       flex: 0.9,
-      renderCell: ({ sold, capacity }) => `${sold} of ${capacity}`,
+      renderCell: ({ sold, capacity }) =>
+        `${formatNumber(sold)} of ${formatNumber(capacity)}`,
     },
     {
       title: "Status",
