@@ -29,11 +29,11 @@ export default function ScannerHeader({
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton
-        icon="x"
-        label="Close scanner"
+        icon={isLookUpOpen ? "arrow-left" : "x"}
+        label={isLookUpOpen ? "Back to scanning" : "Close scanner"}
         color="textInverse"
         size={24}
-        onPress={goBack}
+        onPress={isLookUpOpen ? onToggleLookUp : goBack}
       />
 
       <View style={styles.summary}>
@@ -53,13 +53,15 @@ export default function ScannerHeader({
         ) : null}
       </View>
       <View style={styles.trailingActions}>
-        <IconButton
-          icon={isLookUpOpen ? "maximize" : "search"}
-          label={isLookUpOpen ? "Back to scanning" : "Look up by name"}
-          color="textInverse"
-          size={24}
-          onPress={onToggleLookUp}
-        />
+        {!isLookUpOpen && (
+          <IconButton
+            icon="search"
+            label="Look up by name"
+            color="textInverse"
+            size={24}
+            onPress={onToggleLookUp}
+          />
+        )}
         {onToggleTorch && (
           <IconButton
             icon="zap"
