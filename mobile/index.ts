@@ -1,4 +1,4 @@
-import { startCrashReporting } from "@/src/lib/crashReporting";
+import { startCrashReporting } from "@/src/lib/startup/crashReporting";
 import { startPushService } from "@/src/lib/device/pushService";
 import { startApp } from "@/src/startApp";
 

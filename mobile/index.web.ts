@@ -1,4 +1,4 @@
-import "@/src/lib/configureZod";
+import "@/src/lib/startup/configureZod";
 import "@/src/assets/browser.css";
 import { loadQrDecoder } from "@/src/lib/device/browserQrDecoder";
 import { startApp } from "@/src/startApp";

@@ -1,7 +1,7 @@
 import { authEndpoints } from "@hotcue/core/api/auth";
 import { SECOND_MS } from "@hotcue/core/time/units";
 import { screen } from "@testing-library/react-native";
-import { SESSION_TOKEN_KEY } from "@/src/lib/secretStore";
+import { SESSION_TOKEN_KEY } from "@/src/lib/auth/secretStore";
 import { createWrongCode, parseSignInCode } from "../support/signInCode.ts";
 import { advanceTime, renderApp, server } from "./support/appTest.tsx";
 import { device } from "./support/device.ts";

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from "react";
 import Button from "@/src/components/Button";
 import EmptyState from "@/src/components/EmptyState";
 import PageBackground from "@/src/components/PageBackground";
-import { getDependencies } from "@/src/lib/dependencies";
+import { getDependencies } from "@/src/lib/startup/dependencies";
 import { restartApp } from "@/src/lib/device/appLocation";
 
 type Props = { children: ReactNode };

@@ -12,7 +12,7 @@ import ErrorBoundary from "@/src/app/ErrorBoundary";
 import Routes from "@/src/app/routes";
 import ToastHost from "@/src/components/ToastHost";
 import { queryClient } from "@/src/lib/api/queryClient";
-import { startServices } from "@/src/lib/services";
+import { startServices } from "@/src/lib/startup/services";
 import { useSessionStore } from "@/src/stores/session";
 
 export default function RootLayout(): ReactElement {

@@ -19,8 +19,11 @@ import TabNavigator from "@/src/app/navigation/TabNavigator";
 import { useAllowedScreens } from "@/src/app/navigation/useAllowedScreens";
 import { screens } from "@/src/app/screens";
 import { colors } from "@/src/constants/colors";
-import { ScreenPlacementsContext, TABS_ROUTE_NAME } from "@/src/lib/navigation";
-import { useLayout } from "@/src/lib/useLayout";
+import {
+  ScreenPlacementsContext,
+  TABS_ROUTE_NAME,
+} from "@/src/lib/ui/navigation";
+import { useLayout } from "@/src/lib/ui/useLayout";
 import { useSessionStore } from "@/src/stores/session";
 
 const RootStack = createNativeStackNavigator<RootParamList>();

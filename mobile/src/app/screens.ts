@@ -14,7 +14,7 @@ import type {
   ParamsOf,
   ScreenDefinition,
 } from "@/src/app/navigation/screenDefinition";
-import { getDependencies } from "@/src/lib/dependencies";
+import { getDependencies } from "@/src/lib/startup/dependencies";
 
 /** Every signed-in screen, in menu order. The navigators, links, drawer and route types derive from this table. */
 export const screens = {

@@ -2,7 +2,7 @@ import { act, cleanup, render } from "@testing-library/react-native";
 import axios from "axios";
 import { AppState, Linking, type AppStateStatus } from "react-native";
 import { startPushService } from "@/src/lib/device/pushService";
-import { SESSION_TOKEN_KEY } from "@/src/lib/secretStore";
+import { SESSION_TOKEN_KEY } from "@/src/lib/auth/secretStore";
 import { createApp } from "@/src/startApp";
 import { useClockStore } from "@/src/stores/clock";
 import { startStandIn, type StandIn } from "../../standIn/standIn.ts";

@@ -13,8 +13,8 @@ import AppText from "@/src/components/AppText";
 import Logo from "@/src/components/Logo";
 import { colors } from "@/src/constants/colors";
 import { spacing } from "@/src/constants/layout";
-import { TABS_ROUTE_NAME, type ScreenPlacement } from "@/src/lib/navigation";
-import { useProfile } from "@/src/lib/profile";
+import { TABS_ROUTE_NAME, type ScreenPlacement } from "@/src/lib/ui/navigation";
+import { useProfile } from "@/src/lib/resources/profile";
 
 /** A screen without a menu item activates the item whose path is a prefix of its own. */
 function findActiveScreen(

@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import PageBackground from "@/src/components/PageBackground";
 import QueryState from "@/src/components/QueryState";
-import { profileQueryOptions } from "@/src/lib/profile";
+import { profileQueryOptions } from "@/src/lib/resources/profile";
 
 type Props = { children: ReactNode };
 

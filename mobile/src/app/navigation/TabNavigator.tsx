@@ -6,7 +6,7 @@ import { useAllowedScreens } from "@/src/app/navigation/useAllowedScreens";
 import Icon from "@/src/components/Icon";
 import { colors } from "@/src/constants/colors";
 import { typography } from "@/src/constants/typography";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 const TAB_BAR_HEIGHT = 62;
 

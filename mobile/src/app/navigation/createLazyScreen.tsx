@@ -4,7 +4,7 @@ import Button from "@/src/components/Button";
 import EmptyState from "@/src/components/EmptyState";
 import LoadingState from "@/src/components/LoadingState";
 import Screen from "@/src/components/Screen";
-import { useLazyComponent } from "@/src/lib/useLazyComponent";
+import { useLazyComponent } from "@/src/lib/ui/useLazyComponent";
 
 export function createLazyScreen(
   loadModule: () => Promise<{ default: ComponentType }>,

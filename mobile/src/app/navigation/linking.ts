@@ -5,7 +5,7 @@ import type {
 import type { ScreenDefinition } from "@/src/app/navigation/screenDefinition";
 import { screens } from "@/src/app/screens";
 import { LINK_BASE_PATH } from "@/src/lib/device/appLocation";
-import { TABS_ROUTE_NAME } from "@/src/lib/navigation";
+import { TABS_ROUTE_NAME } from "@/src/lib/ui/navigation";
 
 type PageParamList = { [TABS_ROUTE_NAME]: NavigatorScreenParams<ScreenParams> };
 export type DrawerParamList = { Pages: NavigatorScreenParams<PageParamList> };

@@ -1,7 +1,7 @@
 import type { UserRole } from "@hotcue/core/model";
 import type { ComponentType } from "react";
 import type { IconName } from "@/src/components/Icon";
-import type { ScreenPlacement } from "@/src/lib/navigation";
+import type { ScreenPlacement } from "@/src/lib/ui/navigation";
 
 export type ScreenDefinition = {
   /** The link path. Each `:name` segment is a required parameter. */

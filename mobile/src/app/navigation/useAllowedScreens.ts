@@ -1,7 +1,7 @@
 import { hasRole } from "@hotcue/core/rules/membership";
 import type { ScreenDefinition } from "@/src/app/navigation/screenDefinition";
 import { screens } from "@/src/app/screens";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 export type NamedScreen = ScreenDefinition & { name: string };
 

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from "react";
 import Badge from "@/src/components/Badge";
 import { BOOKING_STATE_TONES } from "@/src/constants/statusTones";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { booking: Booking };
 

@@ -16,7 +16,7 @@ import {
   radii,
   spacing,
 } from "@/src/constants/layout";
-import { useAsyncAction } from "@/src/lib/useAsyncAction";
+import { useAsyncAction } from "@/src/lib/ui/useAsyncAction";
 import { useIsOffline } from "@/src/stores/connectivity";
 
 type Appearance = { fill?: ColorName; border?: ColorName; text: ColorName };

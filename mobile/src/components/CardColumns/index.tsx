@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/src/constants/layout";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = {
   /** The relative width of each column. The default is 1. */

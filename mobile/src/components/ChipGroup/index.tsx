@@ -5,8 +5,8 @@ import Row from "@/src/components/Row";
 import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
 import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
-import type { Option } from "@/src/lib/options";
-import { useLayout } from "@/src/lib/useLayout";
+import type { Option } from "@/src/lib/ui/options";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 /** How much of the preceding chips stays visible when the initial selection is scrolled into view. */
 const SCROLL_MARGIN = 160;

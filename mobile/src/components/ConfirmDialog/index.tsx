@@ -5,7 +5,7 @@ import ButtonRow from "@/src/components/ButtonRow";
 import Dialog from "@/src/components/Dialog";
 import Notice from "@/src/components/Notice";
 import { getErrorMessage } from "@/src/lib/api/errors";
-import { useAsyncAction } from "@/src/lib/useAsyncAction";
+import { useAsyncAction } from "@/src/lib/ui/useAsyncAction";
 
 type Props = {
   title: string;

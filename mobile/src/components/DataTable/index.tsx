@@ -9,7 +9,7 @@ import type { TableProps, TableSource } from "@/src/components/DataTable/types";
 import QueryState from "@/src/components/QueryState";
 import { RevealViewContext } from "@/src/components/Screen/revealViewContext";
 import { spacing } from "@/src/constants/layout";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props<Item> = Omit<TableProps<Item>, "items"> & {
   /** The result of `usePagedQuery`. */

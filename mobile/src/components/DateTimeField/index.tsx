@@ -10,7 +10,7 @@ import DateTimeInput from "@/src/components/DateTimeInput";
 import FieldFrame from "@/src/components/FieldFrame";
 import Row from "@/src/components/Row";
 import { useField, type FieldProps } from "@/src/lib/forms/useField";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   minDate?: string;

@@ -11,7 +11,7 @@ import type { DateTimeInputProps } from "@/src/components/DateTimeInput/props";
 import PickerButton from "@/src/components/PickerButton";
 import { inputStyles } from "@/src/constants/inputStyles";
 import { spacing } from "@/src/constants/layout";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 // The picker shows the device-local fields of a Date. Writing and reading the same
 // fields keeps the text unchanged in every device time zone.

@@ -15,7 +15,7 @@ import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
 import Row from "@/src/components/Row";
 import { PERFORMER_ROLE_TONES } from "@/src/constants/statusTones";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { schedule: Schedule; date: string };
 

@@ -14,7 +14,7 @@ import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
 import { colors, shadows } from "@/src/constants/colors";
 import { radii, spacing } from "@/src/constants/layout";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = {
   title: string;

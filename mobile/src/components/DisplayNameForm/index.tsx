@@ -6,7 +6,7 @@ import TextField from "@/src/components/TextField";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useFormSubmit } from "@/src/lib/forms/useFormSubmit";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 export default function DisplayNameForm(): ReactElement {
   const { displayName } = useProfile().user;

@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import Button from "@/src/components/Button";
 import ListRow from "@/src/components/ListRow";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 import { useIsOffline } from "@/src/stores/connectivity";
 
 /** Longer than the server's lock timeout, so that a slow lock is not reported as being offline. */

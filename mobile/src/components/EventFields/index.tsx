@@ -14,10 +14,10 @@ import Notice from "@/src/components/Notice";
 import NumberField from "@/src/components/NumberField";
 import ParsedTextField from "@/src/components/ParsedTextField";
 import TextField from "@/src/components/TextField";
-import { formatPrice } from "@/src/lib/events";
+import { formatPrice } from "@/src/lib/resources/events";
 import type { Form } from "@/src/lib/forms/useZodForm";
-import { useProfile } from "@/src/lib/profile";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = {
   form: Form<EventInput>;

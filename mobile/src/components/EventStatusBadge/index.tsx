@@ -1,8 +1,8 @@
 import type { VenueEvent } from "@hotcue/core/api/events";
 import type { ReactElement } from "react";
 import Badge from "@/src/components/Badge";
-import { getEventPhaseBadge } from "@/src/lib/events";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { getEventPhaseBadge } from "@/src/lib/resources/events";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { event: VenueEvent };
 

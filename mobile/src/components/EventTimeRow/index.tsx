@@ -2,7 +2,7 @@ import type { EventSummary } from "@hotcue/core/api/events";
 import { formatDateTimeRange } from "@hotcue/core/time/format";
 import type { ReactElement } from "react";
 import IconRow from "@/src/components/IconRow";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { event: EventSummary };
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import Button from "@/src/components/Button";
 import { buildEndpointUrl } from "@/src/lib/api/client";
 import { shareFile } from "@/src/lib/device/share";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type CsvEndpoint = Endpoint & { responseType: "text/csv" };
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import ChipGroup, { type ChipGroupProps } from "@/src/components/ChipGroup";
 import Row from "@/src/components/Row";
 import SearchBar from "@/src/components/SearchBar";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props<Value> = ChipGroupProps<Value> & {
   placeholder: string;

@@ -2,7 +2,7 @@ import { SEAT_HOLD_MINUTES } from "@hotcue/core/rules/orders";
 import type { ReactElement } from "react";
 import IconRow from "@/src/components/IconRow";
 import ProgressBar from "@/src/components/ProgressBar";
-import { formatCountdown, useSecondsUntil } from "@/src/lib/serverTime";
+import { formatCountdown, useSecondsUntil } from "@/src/lib/time/serverTime";
 
 type Props = { holdExpiresAt: string };
 

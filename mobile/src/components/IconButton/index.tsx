@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
 import Icon, { type IconName } from "@/src/components/Icon";
 import { colors, type ColorName } from "@/src/constants/colors";
 import { MIN_TARGET_SIZE, radii } from "@/src/constants/layout";
-import { useAsyncAction } from "@/src/lib/useAsyncAction";
+import { useAsyncAction } from "@/src/lib/ui/useAsyncAction";
 
 type Props = {
   icon: IconName;

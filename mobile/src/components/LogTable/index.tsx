@@ -5,8 +5,8 @@ import DataTable from "@/src/components/DataTable";
 import type { Column, TableSource } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
 import IconButton from "@/src/components/IconButton";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type LogEntry = { id: string; userId: string | null; at: string };
 

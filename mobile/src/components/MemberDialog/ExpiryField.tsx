@@ -8,7 +8,7 @@ import DateField from "@/src/components/DateField";
 import Notice from "@/src/components/Notice";
 import { spacing } from "@/src/constants/layout";
 import { useField, type FieldProps } from "@/src/lib/forms/useField";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props<Values extends FieldValues, Output> = Pick<
   FieldProps<Values, Output>,

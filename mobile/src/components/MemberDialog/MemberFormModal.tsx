@@ -26,7 +26,7 @@ import {
   listLabelOptions,
   listRecordOptions,
   type Option,
-} from "@/src/lib/options";
+} from "@/src/lib/ui/options";
 
 type Props = {
   /** Undefined when adding. */

@@ -16,7 +16,7 @@ import ExpiryField from "@/src/components/MemberDialog/ExpiryField";
 import Notice from "@/src/components/Notice";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const renewalSchema = userInputSchema.pick({ expiresAt: true });
 

@@ -10,8 +10,8 @@ import GrooveArtwork from "@/src/components/GrooveArtwork";
 import Row from "@/src/components/Row";
 import { radii, spacing } from "@/src/constants/layout";
 import { USER_STATUS_TONES } from "@/src/constants/statusTones";
-import { useProfile } from "@/src/lib/profile";
-import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useMembershipStatus } from "@/src/lib/resources/useMembershipStatus";
 
 type Props = { children: ReactNode };
 

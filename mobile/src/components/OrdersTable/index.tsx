@@ -20,8 +20,8 @@ import {
 } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { formatPrice } from "@/src/lib/events";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { formatPrice } from "@/src/lib/resources/events";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { label: string; filter: OrderFilter; empty: ReactElement };
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Button from "@/src/components/Button";
 import QueryState from "@/src/components/QueryState";
 import { spacing } from "@/src/constants/layout";
-import { usePullToRefresh } from "@/src/lib/usePullToRefresh";
+import { usePullToRefresh } from "@/src/lib/ui/usePullToRefresh";
 
 const CELL_PADDING = spacing.md / 2;
 

@@ -6,8 +6,8 @@ import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
 import HoldCountdown from "@/src/components/HoldCountdown";
 import { ORDER_STATE_TONES } from "@/src/constants/statusTones";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { ORDER_HEADINGS, useOrderQuery } from "@/src/lib/orders";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { ORDER_HEADINGS, useOrderQuery } from "@/src/lib/resources/orders";
 
 type Props = { order: Order };
 

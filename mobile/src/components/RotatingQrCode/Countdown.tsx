@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
 import ProgressBar from "@/src/components/ProgressBar";
 import { spacing } from "@/src/constants/layout";
-import { useServerTime } from "@/src/lib/serverTime";
+import { useServerTime } from "@/src/lib/time/serverTime";
 
 function countSecondsLeft(nowMs: number): number {
   return Math.ceil(

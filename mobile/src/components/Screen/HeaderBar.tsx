@@ -8,8 +8,8 @@ import Logo from "@/src/components/Logo";
 import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
 import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
-import { useAppNavigation, useScreenPlacement } from "@/src/lib/navigation";
-import { useProfile } from "@/src/lib/profile";
+import { useAppNavigation, useScreenPlacement } from "@/src/lib/ui/navigation";
+import { useProfile } from "@/src/lib/resources/profile";
 
 export default function HeaderBar(): ReactElement {
   const navigation = useNavigation();

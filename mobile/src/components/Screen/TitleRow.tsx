@@ -5,8 +5,8 @@ import ButtonRow from "@/src/components/ButtonRow";
 import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
 import { CONTROL_HEIGHT } from "@/src/constants/layout";
-import { useAppNavigation, useScreenPlacement } from "@/src/lib/navigation";
-import { useLayout } from "@/src/lib/useLayout";
+import { useAppNavigation, useScreenPlacement } from "@/src/lib/ui/navigation";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = {
   title: string | undefined;

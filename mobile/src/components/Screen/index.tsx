@@ -14,10 +14,10 @@ import OfflineBanner from "@/src/components/Screen/OfflineBanner";
 import { RevealViewContext } from "@/src/components/Screen/revealViewContext";
 import TitleRow from "@/src/components/Screen/TitleRow";
 import { contentWidths, spacing } from "@/src/constants/layout";
-import { useScreenPlacement } from "@/src/lib/navigation";
-import { refreshProfile } from "@/src/lib/profile";
-import { useLayout } from "@/src/lib/useLayout";
-import { usePullToRefresh } from "@/src/lib/usePullToRefresh";
+import { useScreenPlacement } from "@/src/lib/ui/navigation";
+import { refreshProfile } from "@/src/lib/resources/profile";
+import { useLayout } from "@/src/lib/ui/useLayout";
+import { usePullToRefresh } from "@/src/lib/ui/usePullToRefresh";
 
 type Props = {
   title?: string;

@@ -4,7 +4,7 @@ import AppText from "@/src/components/AppText";
 import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
 import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
-import type { Option } from "@/src/lib/options";
+import type { Option } from "@/src/lib/ui/options";
 
 type Props<Value> = {
   options: readonly Option<Value>[];

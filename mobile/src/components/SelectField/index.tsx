@@ -8,7 +8,7 @@ import { colors } from "@/src/constants/colors";
 import { inputStyles } from "@/src/constants/inputStyles";
 import { CONTROL_HEIGHT, radii, spacing } from "@/src/constants/layout";
 import { useField, type FieldProps } from "@/src/lib/forms/useField";
-import type { Option } from "@/src/lib/options";
+import type { Option } from "@/src/lib/ui/options";
 
 /** The iOS picker is a wheel. It starts collapsed, because a swipe that is meant to scroll the form would change its value. */
 const IS_WHEEL = Platform.OS === "ios";

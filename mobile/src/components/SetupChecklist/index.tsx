@@ -11,7 +11,7 @@ import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
 import ProgressBar from "@/src/components/ProgressBar";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useAppNavigation } from "@/src/lib/navigation";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
 
 const STEP_DETAILS = {
   doors: {

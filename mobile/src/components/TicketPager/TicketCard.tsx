@@ -13,7 +13,7 @@ import TicketBadge from "@/src/components/TicketBadge";
 import TransferButton from "@/src/components/TicketPager/TransferButton";
 import UnusableTicketPanel from "@/src/components/TicketPager/UnusableTicketPanel";
 import { colors } from "@/src/constants/colors";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = {
   ticket: Ticket;

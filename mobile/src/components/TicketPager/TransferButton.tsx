@@ -4,8 +4,8 @@ import { useState, type ReactElement } from "react";
 import Button from "@/src/components/Button";
 import TransferDialog from "@/src/components/TicketPager/TransferDialog";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useMembershipStatus } from "@/src/lib/resources/useMembershipStatus";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { ticket: Ticket };
 

@@ -9,7 +9,7 @@ import { RefusalError } from "@/src/lib/api/errors";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useFormSubmit } from "@/src/lib/forms/useFormSubmit";
 import type { Form } from "@/src/lib/forms/useZodForm";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 type Props = {
   ticket: Ticket;

@@ -6,7 +6,7 @@ import Badge from "@/src/components/Badge";
 import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
 import TicketCard from "@/src/components/TicketPager/TicketCard";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { tickets: readonly Ticket[] };
 

@@ -10,7 +10,7 @@ import Icon from "@/src/components/Icon";
 import Row from "@/src/components/Row";
 import { colors, shadows } from "@/src/constants/colors";
 import { radii, spacing } from "@/src/constants/layout";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 /** Keeps the header bar usable while a toast shows. */
 const HEADER_CLEARANCE = 69;

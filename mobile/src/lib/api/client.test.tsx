@@ -6,7 +6,7 @@ import { downloadFile } from "@/src/lib/api/download";
 import { ConnectionError, RefusalError } from "@/src/lib/api/errors";
 import { queryClient } from "@/src/lib/api/queryClient";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { setDependencies } from "@/src/lib/dependencies";
+import { setDependencies } from "@/src/lib/startup/dependencies";
 import { useConnectivityStore } from "@/src/stores/connectivity";
 import { useSessionStore } from "@/src/stores/session";
 

@@ -17,9 +17,9 @@ import {
   UNEXPECTED_ERROR_MESSAGE,
 } from "@/src/lib/api/errors";
 import { createUploadBody, type PickedFile } from "@/src/lib/api/upload";
-import { getDependencies } from "@/src/lib/dependencies";
-import { endSession } from "@/src/lib/session";
-import { showToast } from "@/src/lib/toast";
+import { getDependencies } from "@/src/lib/startup/dependencies";
+import { endSession } from "@/src/lib/auth/session";
+import { showToast } from "@/src/lib/ui/toast";
 import { useConnectivityStore } from "@/src/stores/connectivity";
 import { useSessionStore } from "@/src/stores/session";
 

@@ -9,7 +9,7 @@ import { useRef } from "react";
 import { callEndpoint, type RequestInput } from "@/src/lib/api/client";
 import { RefusalError } from "@/src/lib/api/errors";
 import { refreshApiQueries } from "@/src/lib/api/queryClient";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 type EndpointMutationOptions<E extends Endpoint> = {
   /** Shown as a toast after a success. */

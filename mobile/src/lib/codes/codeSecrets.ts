@@ -6,7 +6,7 @@ import {
   listSecretKeys,
   readSecret,
   writeSecret,
-} from "@/src/lib/secretStore";
+} from "@/src/lib/auth/secretStore";
 import { useSessionStore } from "@/src/stores/session";
 
 export type CodeSubject = Pick<RotatingCode, "kind" | "id">;

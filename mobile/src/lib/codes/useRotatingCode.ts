@@ -6,7 +6,7 @@ import {
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { useCodeSecret, type CodeSubject } from "@/src/lib/codes/codeSecrets";
 import { computeHmac } from "@/src/lib/codes/hmac";
-import { useServerTime } from "@/src/lib/serverTime";
+import { useServerTime } from "@/src/lib/time/serverTime";
 
 /** Returns the current code, undefined while the first one is computed, or null when this device cannot compute it. */
 export function useRotatingCode(

@@ -1,7 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { downloadFile } from "@/src/lib/api/download";
 import type { SharedFile, SharedLink } from "@/src/lib/device/shareTypes";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 /** Returns false when the browser has no share sheet for `data` or refuses to open it. */
 async function openShareSheet(data: ShareData): Promise<boolean> {

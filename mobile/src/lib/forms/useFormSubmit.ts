@@ -3,7 +3,7 @@ import type { FieldPath, FieldValues } from "react-hook-form";
 import { getErrorMessage, RefusalError } from "@/src/lib/api/errors";
 import { findMountedFieldName, listErrors } from "@/src/lib/forms/useField";
 import type { Form } from "@/src/lib/forms/useZodForm";
-import { useAsyncAction } from "@/src/lib/useAsyncAction";
+import { useAsyncAction } from "@/src/lib/ui/useAsyncAction";
 
 type FormSubmit = {
   submitForm: () => void;

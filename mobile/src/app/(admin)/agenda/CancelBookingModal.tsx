@@ -9,7 +9,7 @@ import ListRow from "@/src/components/ListRow";
 import TextField from "@/src/components/TextField";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { booking: AdminBooking; onClose: () => void };
 

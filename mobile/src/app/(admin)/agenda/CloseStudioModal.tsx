@@ -13,9 +13,9 @@ import SelectField from "@/src/components/SelectField";
 import TextField from "@/src/components/TextField";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { listRecordOptions } from "@/src/lib/options";
-import { showToast } from "@/src/lib/toast";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { listRecordOptions } from "@/src/lib/ui/options";
+import { showToast } from "@/src/lib/ui/toast";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = {
   studios: readonly Studio[];

@@ -13,7 +13,7 @@ import ListRow from "@/src/components/ListRow";
 import QueryState from "@/src/components/QueryState";
 import { useInfiniteEndpointQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 export default function ClosuresCard(): ReactElement {
   const { timeZone } = useProfile().venue;

@@ -7,7 +7,7 @@ import TimelineCard from "@/src/app/(admin)/agenda/TimelineCard";
 import { useDayAgenda } from "@/src/app/(admin)/agenda/useDayAgenda";
 import ColumnGrid from "@/src/components/ColumnGrid";
 import QueryState from "@/src/components/QueryState";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = { date: string; studios: readonly Studio[] };
 

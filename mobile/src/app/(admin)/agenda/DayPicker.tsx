@@ -6,7 +6,7 @@ import Button from "@/src/components/Button";
 import DateTimeInput from "@/src/components/DateTimeInput";
 import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = { value: string; today: string; onChange: (date: string) => void };
 

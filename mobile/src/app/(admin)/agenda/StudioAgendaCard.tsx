@@ -21,8 +21,8 @@ import IconButton from "@/src/components/IconButton";
 import ListRow from "@/src/components/ListRow";
 import Row from "@/src/components/Row";
 import Touchable from "@/src/components/Touchable";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = {
   date: string;

@@ -14,8 +14,8 @@ import Card from "@/src/components/Card";
 import Row from "@/src/components/Row";
 import { colors } from "@/src/constants/colors";
 import { radii, spacing } from "@/src/constants/layout";
-import { useLayout } from "@/src/lib/useLayout";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useLayout } from "@/src/lib/ui/useLayout";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const BAR_KINDS = {
   confirmed: { label: "Booked", color: colors.action },

@@ -10,8 +10,8 @@ import EmptyState from "@/src/components/EmptyState";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 export default function AdminAgendaPage(): ReactElement {
   const { openScreen } = useAppNavigation();

@@ -9,7 +9,7 @@ import { StyleSheet } from "react-native";
 import AppText from "@/src/components/AppText";
 import Card from "@/src/components/Card";
 import CountTiles from "@/src/components/CountTiles";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { arrivals: ArrivalTotals };
 

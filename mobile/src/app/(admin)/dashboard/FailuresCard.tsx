@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import Card from "@/src/components/Card";
 import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
-import { useAppNavigation } from "@/src/lib/navigation";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
 
 type Props = {
   failedRefunds: FailedRefundGroup[];

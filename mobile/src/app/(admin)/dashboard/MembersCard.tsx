@@ -8,7 +8,7 @@ import Card from "@/src/components/Card";
 import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
 import QueryState from "@/src/components/QueryState";
-import { useAppNavigation } from "@/src/lib/navigation";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
 
 const ROWS = [
   {

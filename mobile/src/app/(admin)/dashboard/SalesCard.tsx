@@ -7,7 +7,7 @@ import ChartCard from "@/src/app/(admin)/dashboard/ChartCard";
 import { sumValues } from "@/src/app/(admin)/dashboard/chartScale";
 import AppText from "@/src/components/AppText";
 import EmptyState from "@/src/components/EmptyState";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 const SERIES = [
   { field: "paidTicketCount", label: "Paid", color: "brand" },

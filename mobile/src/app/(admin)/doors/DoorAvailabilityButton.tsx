@@ -9,7 +9,7 @@ import FormModal from "@/src/components/FormModal";
 import TextField from "@/src/components/TextField";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 const reasonSchema = doorInputSchema.pick({ disabledReason: true });
 

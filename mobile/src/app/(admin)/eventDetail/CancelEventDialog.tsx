@@ -10,7 +10,7 @@ import Checkbox from "@/src/components/Checkbox";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
 import IconRow from "@/src/components/IconRow";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { event: VenueEvent; totals: EventTotals; onClose: () => void };
 

@@ -23,10 +23,10 @@ import EventTimeRow from "@/src/components/EventTimeRow";
 import IconRow from "@/src/components/IconRow";
 import Row from "@/src/components/Row";
 import { radii, spacing } from "@/src/constants/layout";
-import { formatPrice } from "@/src/lib/events";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useProfile } from "@/src/lib/profile";
-import { useLayout } from "@/src/lib/useLayout";
+import { formatPrice } from "@/src/lib/resources/events";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = { event: VenueEvent; totals: EventTotals };
 

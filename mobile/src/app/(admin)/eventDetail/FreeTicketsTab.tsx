@@ -8,8 +8,8 @@ import Card from "@/src/components/Card";
 import EmptyState from "@/src/components/EmptyState";
 import OrdersTable from "@/src/components/OrdersTable";
 import Row from "@/src/components/Row";
-import { formatSeatsLeft } from "@/src/lib/events";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { formatSeatsLeft } from "@/src/lib/resources/events";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { event: VenueEvent };
 

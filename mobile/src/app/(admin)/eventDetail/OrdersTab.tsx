@@ -7,7 +7,7 @@ import ExportButton from "@/src/components/ExportButton";
 import OrdersTable from "@/src/components/OrdersTable";
 import Row from "@/src/components/Row";
 import SearchBar from "@/src/components/SearchBar";
-import type { Option } from "@/src/lib/options";
+import type { Option } from "@/src/lib/ui/options";
 
 const FILTER_OPTIONS: Option<OrderFilter["filter"]>[] = [
   { value: undefined, label: "All" },

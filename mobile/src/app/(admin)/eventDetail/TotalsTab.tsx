@@ -8,7 +8,7 @@ import Card from "@/src/components/Card";
 import ProgressBar from "@/src/components/ProgressBar";
 import Row from "@/src/components/Row";
 import { typography } from "@/src/constants/typography";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { event: VenueEvent; totals: EventTotals };
 

@@ -14,7 +14,7 @@ import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useAppNavigation, useScreenParams } from "@/src/lib/navigation";
+import { useAppNavigation, useScreenParams } from "@/src/lib/ui/navigation";
 
 const TABS = [
   { value: "details", label: "Details" },

@@ -14,10 +14,10 @@ import {
 import EventStatusBadge from "@/src/components/EventStatusBadge";
 import ExportButton from "@/src/components/ExportButton";
 import FilterRow from "@/src/components/FilterRow";
-import { formatPrice } from "@/src/lib/events";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useProfile } from "@/src/lib/profile";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { formatPrice } from "@/src/lib/resources/events";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const PERIOD_OPTIONS = [
   { value: "upcoming", label: "Upcoming" },

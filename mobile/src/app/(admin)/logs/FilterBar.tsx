@@ -15,7 +15,7 @@ import Button from "@/src/components/Button";
 import Row from "@/src/components/Row";
 import SearchBar from "@/src/components/SearchBar";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { listRecordOptions } from "@/src/lib/options";
+import { listRecordOptions } from "@/src/lib/ui/options";
 
 type Props = {
   tab: LogTab;

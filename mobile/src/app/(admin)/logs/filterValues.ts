@@ -15,7 +15,7 @@ import { validateDateRange } from "@hotcue/core/rules/dateRange";
 import { formatDate } from "@hotcue/core/time/format";
 import { z } from "zod";
 import { refineWithRule } from "@/src/lib/forms/refineWithRule";
-import { listLabelOptions, type Option } from "@/src/lib/options";
+import { listLabelOptions, type Option } from "@/src/lib/ui/options";
 
 export type LogTab = "scans" | "unlocks" | "changes";
 

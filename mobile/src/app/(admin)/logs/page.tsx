@@ -12,8 +12,8 @@ import ScanLogTable from "@/src/components/ScanLogTable";
 import Screen from "@/src/components/Screen";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import UnlockLogTable from "@/src/components/UnlockLogTable";
-import { useAppNavigation, useScreenParams } from "@/src/lib/navigation";
-import { listLabelOptions } from "@/src/lib/options";
+import { useAppNavigation, useScreenParams } from "@/src/lib/ui/navigation";
+import { listLabelOptions } from "@/src/lib/ui/options";
 
 const TAB_OPTIONS = listLabelOptions<LogTab>({
   scans: "Scans",

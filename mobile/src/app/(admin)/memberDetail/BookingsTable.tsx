@@ -9,7 +9,7 @@ import DataTable from "@/src/components/DataTable";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
 import { usePagedQuery } from "@/src/lib/api/paging";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { userId: string };
 

@@ -9,7 +9,7 @@ import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
 import { GUEST_PASS_STATE_TONES } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { userId: string };
 

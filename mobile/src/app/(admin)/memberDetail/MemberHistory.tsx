@@ -8,8 +8,8 @@ import OrdersTable from "@/src/components/OrdersTable";
 import ScanLogTable from "@/src/components/ScanLogTable";
 import SegmentedControl from "@/src/components/SegmentedControl";
 import UnlockLogTable from "@/src/components/UnlockLogTable";
-import { listLabelOptions } from "@/src/lib/options";
-import { useLayout } from "@/src/lib/useLayout";
+import { listLabelOptions } from "@/src/lib/ui/options";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 const TAB_LABELS = {
   scans: "Scans",

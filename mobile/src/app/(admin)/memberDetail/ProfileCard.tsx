@@ -15,8 +15,8 @@ import MemberDialog, {
 } from "@/src/components/MemberDialog";
 import Row from "@/src/components/Row";
 import { USER_STATUS_TONES } from "@/src/constants/statusTones";
-import { formatExpiry } from "@/src/lib/members";
-import { useProfile } from "@/src/lib/profile";
+import { formatExpiry } from "@/src/lib/resources/members";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { member: AdminUser };
 

@@ -8,8 +8,8 @@ import CardColumns from "@/src/components/CardColumns";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useScreenParams } from "@/src/lib/navigation";
-import { useLayout } from "@/src/lib/useLayout";
+import { useScreenParams } from "@/src/lib/ui/navigation";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 export default function AdminMemberDetailPage(): ReactElement {
   const { userId } = useScreenParams<"AdminMemberDetail">();

@@ -18,7 +18,7 @@ import { callEndpoint } from "@/src/lib/api/client";
 import { getErrorMessage } from "@/src/lib/api/errors";
 import type { PickedFile } from "@/src/lib/api/upload";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 type Props = { onClose: () => void };
 

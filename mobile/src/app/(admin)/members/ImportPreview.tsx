@@ -8,7 +8,7 @@ import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
 import Notice from "@/src/components/Notice";
 import Row from "@/src/components/Row";
-import { formatExpiry } from "@/src/lib/members";
+import { formatExpiry } from "@/src/lib/resources/members";
 
 type Props = { report: ImportReport };
 

@@ -2,7 +2,7 @@ import type { UserCounts, UserFilter } from "@hotcue/core/api/users";
 import { formatNumber, USER_STATUS_LABELS } from "@hotcue/core/labels";
 import type { ReactElement } from "react";
 import FilterRow from "@/src/components/FilterRow";
-import type { Option } from "@/src/lib/options";
+import type { Option } from "@/src/lib/ui/options";
 
 const FILTER_OPTIONS: Option<UserFilter | undefined>[] = [
   { value: undefined, label: "All" },

@@ -7,7 +7,7 @@ import Badge from "@/src/components/Badge";
 import Icon from "@/src/components/Icon";
 import Touchable from "@/src/components/Touchable";
 import { MIN_TARGET_SIZE, spacing } from "@/src/constants/layout";
-import { useAppNavigation } from "@/src/lib/navigation";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
 
 type Props = { member: AdminUser };
 

@@ -23,8 +23,8 @@ import Screen from "@/src/components/Screen";
 import { USER_STATUS_TONES } from "@/src/constants/statusTones";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { formatExpiry } from "@/src/lib/members";
-import { useScreenParams } from "@/src/lib/navigation";
+import { formatExpiry } from "@/src/lib/resources/members";
+import { useScreenParams } from "@/src/lib/ui/navigation";
 
 const COLUMNS: Column<AdminUser>[] = [
   {

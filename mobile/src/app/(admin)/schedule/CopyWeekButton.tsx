@@ -10,7 +10,7 @@ import { useState, type ReactElement } from "react";
 import Button from "@/src/components/Button";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 type Props = {
   weekStart: string;

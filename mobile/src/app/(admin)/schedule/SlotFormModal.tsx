@@ -16,7 +16,7 @@ import Row from "@/src/components/Row";
 import SelectField from "@/src/components/SelectField";
 import TextField from "@/src/components/TextField";
 import type { Form } from "@/src/lib/forms/useZodForm";
-import { listLabelOptions } from "@/src/lib/options";
+import { listLabelOptions } from "@/src/lib/ui/options";
 
 type Props = {
   /** Null when adding. */

@@ -25,7 +25,7 @@ import QueryState from "@/src/components/QueryState";
 import Row from "@/src/components/Row";
 import Screen from "@/src/components/Screen";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 export default function AdminSchedulePage(): ReactElement {
   const today = getToday(useVenueTime());

@@ -11,7 +11,7 @@ import IconButton from "@/src/components/IconButton";
 import { spacing } from "@/src/constants/layout";
 import { usePagedQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { pollIntervalMs: number };
 

@@ -11,7 +11,7 @@ import Notice from "@/src/components/Notice";
 import QueryState from "@/src/components/QueryState";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const POLL_INTERVAL_MS = 5 * SECOND_MS;
 

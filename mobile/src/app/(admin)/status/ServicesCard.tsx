@@ -12,7 +12,7 @@ import ListRow from "@/src/components/ListRow";
 import Notice from "@/src/components/Notice";
 import QueryState from "@/src/components/QueryState";
 import { spacing } from "@/src/constants/layout";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type ServiceState = ServiceStatus["state"];
 

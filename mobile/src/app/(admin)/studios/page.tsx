@@ -10,8 +10,8 @@ import QueryState from "@/src/components/QueryState";
 import SelectField from "@/src/components/SelectField";
 import TextField from "@/src/components/TextField";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { listRecordOptions } from "@/src/lib/options";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { listRecordOptions } from "@/src/lib/ui/options";
 
 export default function AdminStudiosPage(): ReactElement {
   const { openScreen } = useAppNavigation();

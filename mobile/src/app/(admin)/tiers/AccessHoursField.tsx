@@ -10,7 +10,10 @@ import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import ButtonRow from "@/src/components/ButtonRow";
 import FieldFrame from "@/src/components/FieldFrame";
-import { ALL_DAY_PERIOD, WEEKDAYS_FROM_MONDAY } from "@/src/lib/accessHours";
+import {
+  ALL_DAY_PERIOD,
+  WEEKDAYS_FROM_MONDAY,
+} from "@/src/lib/resources/accessHours";
 import { useField } from "@/src/lib/forms/useField";
 
 type Props = { control: Control<TierInput, unknown> };

@@ -6,7 +6,7 @@ import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
 import { colors } from "@/src/constants/colors";
 import { spacing } from "@/src/constants/layout";
-import { DEFAULT_PERIOD } from "@/src/lib/accessHours";
+import { DEFAULT_PERIOD } from "@/src/lib/resources/accessHours";
 
 export type Period = { start: string; end: string };
 

@@ -13,7 +13,7 @@ import {
   DEFAULT_PERIOD,
   summarizeAccessHours,
   WEEKDAYS_FROM_MONDAY,
-} from "@/src/lib/accessHours";
+} from "@/src/lib/resources/accessHours";
 
 const NEW_TIER: TierInput = {
   name: "",

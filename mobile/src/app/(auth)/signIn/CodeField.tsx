@@ -9,7 +9,7 @@ import { colors } from "@/src/constants/colors";
 import { inputStyles } from "@/src/constants/inputStyles";
 import { radii } from "@/src/constants/layout";
 import { useField, type FieldProps } from "@/src/lib/forms/useField";
-import { extractSignInCode } from "@/src/lib/signInCode";
+import { extractSignInCode } from "@/src/lib/auth/signInCode";
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & {
   onComplete: () => void;

@@ -14,9 +14,9 @@ import Row from "@/src/components/Row";
 import { callEndpoint } from "@/src/lib/api/client";
 import { useFormSubmit } from "@/src/lib/forms/useFormSubmit";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { formatCountdown, useSecondsUntil } from "@/src/lib/serverTime";
-import { startSession } from "@/src/lib/session";
-import { showToast } from "@/src/lib/toast";
+import { formatCountdown, useSecondsUntil } from "@/src/lib/time/serverTime";
+import { startSession } from "@/src/lib/auth/session";
+import { showToast } from "@/src/lib/ui/toast";
 import { getServerTimeMs } from "@/src/stores/clock";
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;

@@ -16,7 +16,7 @@ import Logo from "@/src/components/Logo";
 import { colors } from "@/src/constants/colors";
 import { radii, spacing } from "@/src/constants/layout";
 import { resolveApiUrl } from "@/src/lib/api/client";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 export default function SignInPage(): ReactElement {
   const { isCompact } = useLayout();

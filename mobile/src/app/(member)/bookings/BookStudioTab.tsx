@@ -20,9 +20,9 @@ import ListRow from "@/src/components/ListRow";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { listRecordOptions } from "@/src/lib/options";
-import { useLayout } from "@/src/lib/useLayout";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { listRecordOptions } from "@/src/lib/ui/options";
+import { useLayout } from "@/src/lib/ui/useLayout";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = {
   tabBar: ReactElement;

@@ -13,7 +13,7 @@ import Card from "@/src/components/Card";
 import IconRow from "@/src/components/IconRow";
 import ListRow from "@/src/components/ListRow";
 import { BOOKING_STATE_TONES } from "@/src/constants/statusTones";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { booking: Booking; onChange: () => void; onCancel: () => void };
 

@@ -22,9 +22,9 @@ import ListRow from "@/src/components/ListRow";
 import Notice from "@/src/components/Notice";
 import Stepper from "@/src/components/Stepper";
 import { shadows } from "@/src/constants/colors";
-import { useProfile } from "@/src/lib/profile";
-import { useLayout } from "@/src/lib/useLayout";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useLayout } from "@/src/lib/ui/useLayout";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = {
   studio: MemberStudio;

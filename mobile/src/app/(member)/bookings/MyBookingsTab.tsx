@@ -12,9 +12,9 @@ import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { useInfiniteEndpointQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { useUpcomingBookings } from "@/src/lib/bookings";
-import { useProfile } from "@/src/lib/profile";
-import { useLayout } from "@/src/lib/useLayout";
+import { useUpcomingBookings } from "@/src/lib/resources/bookings";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = {
   tabBar: ReactElement;

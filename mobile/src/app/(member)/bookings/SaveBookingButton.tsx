@@ -15,7 +15,7 @@ import Button from "@/src/components/Button";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
 import Notice from "@/src/components/Notice";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = {
   studio: MemberStudio;

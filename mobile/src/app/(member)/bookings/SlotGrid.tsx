@@ -8,7 +8,7 @@ import {
   PRESSED_OPACITY,
   radii,
 } from "@/src/constants/layout";
-import { useLayout } from "@/src/lib/useLayout";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 const SLOT_GAP = 6;
 

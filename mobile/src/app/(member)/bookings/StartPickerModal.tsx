@@ -6,7 +6,7 @@ import DateTimeField from "@/src/components/DateTimeField";
 import FormModal from "@/src/components/FormModal";
 import { refineWithRule } from "@/src/lib/forms/refineWithRule";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const startSchema = bookingInputSchema.pick({ startsAt: true });
 

@@ -22,8 +22,8 @@ import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
 import Notice from "@/src/components/Notice";
-import { useLayout } from "@/src/lib/useLayout";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useLayout } from "@/src/lib/ui/useLayout";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 /** A phone fits the slots from this time to midnight, so on later days the earlier ones start collapsed. */
 const DAYTIME_START = "10:00";

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from "react";
 import BookStudioTab from "@/src/app/(member)/bookings/BookStudioTab";
 import MyBookingsTab from "@/src/app/(member)/bookings/MyBookingsTab";
 import SegmentedControl from "@/src/components/SegmentedControl";
-import { useUpcomingBookings } from "@/src/lib/bookings";
-import { useAppNavigation, useScreenParams } from "@/src/lib/navigation";
+import { useUpcomingBookings } from "@/src/lib/resources/bookings";
+import { useAppNavigation, useScreenParams } from "@/src/lib/ui/navigation";
 
 export default function BookingsPage(): ReactElement {
   const { openScreen } = useAppNavigation();

@@ -7,7 +7,7 @@ import {
   resolveInstant,
 } from "@hotcue/core/time/venueTime";
 import { useState } from "react";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const DEFAULT_DURATION_MINUTES = 60;
 

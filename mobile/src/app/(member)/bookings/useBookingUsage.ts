@@ -7,8 +7,8 @@ import { SECOND_MS } from "@hotcue/core/time/units";
 import type { TimeRange } from "@hotcue/core/time/venueTime";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useUpcomingBookings } from "@/src/lib/bookings";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useUpcomingBookings } from "@/src/lib/resources/bookings";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const AVAILABILITY_REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 

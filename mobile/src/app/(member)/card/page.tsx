@@ -6,8 +6,8 @@ import MembershipCard from "@/src/components/MembershipCard";
 import Notice from "@/src/components/Notice";
 import RotatingQrCode from "@/src/components/RotatingQrCode";
 import Screen from "@/src/components/Screen";
-import { useProfile } from "@/src/lib/profile";
-import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useMembershipStatus } from "@/src/lib/resources/useMembershipStatus";
 
 export default function CardPage(): ReactElement {
   const { user, tier } = useProfile();

@@ -4,7 +4,7 @@ import DoorRow from "@/src/components/DoorRow";
 import EmptyState from "@/src/components/EmptyState";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
-import { useDoors } from "@/src/lib/doors";
+import { useDoors } from "@/src/lib/resources/doors";
 import { useIsOffline } from "@/src/stores/connectivity";
 
 export default function DoorsPage(): ReactElement {

@@ -12,10 +12,10 @@ import CheckoutSteps from "@/src/components/CheckoutSteps";
 import ListRow from "@/src/components/ListRow";
 import PendingOrderCard from "@/src/components/PendingOrderCard";
 import Screen from "@/src/components/Screen";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { usePendingOrdersQuery } from "@/src/lib/orders";
-import { useProfile } from "@/src/lib/profile";
-import { useUsableTickets } from "@/src/lib/tickets";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { usePendingOrdersQuery } from "@/src/lib/resources/orders";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useUsableTickets } from "@/src/lib/resources/tickets";
 
 type Props = { event: VenueEvent };
 

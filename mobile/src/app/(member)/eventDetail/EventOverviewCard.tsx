@@ -8,8 +8,11 @@ import Card from "@/src/components/Card";
 import EventArtwork from "@/src/components/EventArtwork";
 import EventTimeRow from "@/src/components/EventTimeRow";
 import IconRow from "@/src/components/IconRow";
-import { formatSeatsLeft, getEventPhaseBadge } from "@/src/lib/events";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import {
+  formatSeatsLeft,
+  getEventPhaseBadge,
+} from "@/src/lib/resources/events";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { event: VenueEvent };
 

@@ -7,8 +7,8 @@ import Card from "@/src/components/Card";
 import Divider from "@/src/components/Divider";
 import Row from "@/src/components/Row";
 import Stepper from "@/src/components/Stepper";
-import { formatPrice } from "@/src/lib/events";
-import { useProfile } from "@/src/lib/profile";
+import { formatPrice } from "@/src/lib/resources/events";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { priceCents: number; checkout: Checkout };
 

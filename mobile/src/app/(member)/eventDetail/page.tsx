@@ -5,7 +5,7 @@ import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { RefusalError } from "@/src/lib/api/errors";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useScreenParams } from "@/src/lib/navigation";
+import { useScreenParams } from "@/src/lib/ui/navigation";
 
 export default function EventDetailPage(): ReactElement {
   const { eventId } = useScreenParams<"EventDetail">();

@@ -4,10 +4,14 @@ import { validatePurchase } from "@hotcue/core/rules/orders";
 import { useState } from "react";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { CHECKOUT_CLIENT } from "@/src/lib/device/paymentSheet";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { cacheOrder, findLatestCachedOrder, payOrder } from "@/src/lib/orders";
-import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import {
+  cacheOrder,
+  findLatestCachedOrder,
+  payOrder,
+} from "@/src/lib/resources/orders";
+import { useMembershipStatus } from "@/src/lib/resources/useMembershipStatus";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 export type Checkout = {
   quantity: number;

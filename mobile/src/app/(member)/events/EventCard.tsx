@@ -16,9 +16,9 @@ import {
   formatPrice,
   formatSeatsLeft,
   getEventPhaseBadge,
-} from "@/src/lib/events";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useProfile } from "@/src/lib/profile";
+} from "@/src/lib/resources/events";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { event: VenueEvent; ownTicketCount: number; now: Date };
 

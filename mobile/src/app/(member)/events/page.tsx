@@ -7,10 +7,10 @@ import PendingOrderCard from "@/src/components/PendingOrderCard";
 import Screen from "@/src/components/Screen";
 import SearchBar from "@/src/components/SearchBar";
 import { useInfiniteEndpointQuery } from "@/src/lib/api/paging";
-import { usePendingOrdersQuery } from "@/src/lib/orders";
-import { useUsableTickets } from "@/src/lib/tickets";
-import { useLayout } from "@/src/lib/useLayout";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { usePendingOrdersQuery } from "@/src/lib/resources/orders";
+import { useUsableTickets } from "@/src/lib/resources/tickets";
+import { useLayout } from "@/src/lib/ui/useLayout";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 export default function EventsPage(): ReactElement {
   const { columnCount } = useLayout();

@@ -5,8 +5,11 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 import Button from "@/src/components/Button";
 import Row from "@/src/components/Row";
 import { spacing } from "@/src/constants/layout";
-import { copyGuestPassLink, shareGuestPass } from "@/src/lib/guestPasses";
-import { useProfile } from "@/src/lib/profile";
+import {
+  copyGuestPassLink,
+  shareGuestPass,
+} from "@/src/lib/resources/guestPasses";
+import { useProfile } from "@/src/lib/resources/profile";
 
 type Props = { pass: GuestPass; onRevoke: () => void };
 

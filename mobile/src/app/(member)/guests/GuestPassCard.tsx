@@ -12,7 +12,7 @@ import Card from "@/src/components/Card";
 import IconRow from "@/src/components/IconRow";
 import ListRow from "@/src/components/ListRow";
 import { GUEST_PASS_STATE_TONES } from "@/src/constants/statusTones";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { pass: GuestPass; onRevoke: () => void };
 

@@ -7,8 +7,8 @@ import InviteModal from "@/src/app/(member)/guests/InviteModal";
 import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import Dialog from "@/src/components/Dialog";
-import { useProfile } from "@/src/lib/profile";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { allowanceQuery: UseQueryResult<GuestPassAllowance> };
 

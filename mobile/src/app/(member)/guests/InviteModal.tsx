@@ -6,9 +6,9 @@ import FormModal from "@/src/components/FormModal";
 import TextField from "@/src/components/TextField";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
 import { useZodForm } from "@/src/lib/forms/useZodForm";
-import { shareGuestPass } from "@/src/lib/guestPasses";
-import { useProfile } from "@/src/lib/profile";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { shareGuestPass } from "@/src/lib/resources/guestPasses";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { onClose: () => void };
 

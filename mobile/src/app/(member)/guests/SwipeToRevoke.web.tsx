@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useLazyComponent } from "@/src/lib/useLazyComponent";
+import { useLazyComponent } from "@/src/lib/ui/useLazyComponent";
 
 type Props = { onRevoke: () => void; children: ReactNode };
 

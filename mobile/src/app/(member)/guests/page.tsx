@@ -12,7 +12,7 @@ import PagedList from "@/src/components/PagedList";
 import Screen from "@/src/components/Screen";
 import { useInfiniteEndpointQuery } from "@/src/lib/api/paging";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { useGuestPassAllowance } from "@/src/lib/guestPasses";
+import { useGuestPassAllowance } from "@/src/lib/resources/guestPasses";
 
 export default function GuestsPage(): ReactElement {
   const passesQuery = useInfiniteEndpointQuery(guestPassEndpoints.list, {

@@ -4,9 +4,9 @@ import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
 import DaySlotList from "@/src/components/DaySlotList";
 import QueryState from "@/src/components/QueryState";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useSchedule } from "@/src/lib/schedule";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useSchedule } from "@/src/lib/resources/schedule";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 export default function LineupCard(): ReactElement {
   const { openScreen } = useAppNavigation();

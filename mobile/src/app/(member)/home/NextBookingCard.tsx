@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
 import ListRow from "@/src/components/ListRow";
-import { useUpcomingBookings } from "@/src/lib/bookings";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useUpcomingBookings } from "@/src/lib/resources/bookings";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useMembershipStatus } from "@/src/lib/resources/useMembershipStatus";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 export default function NextBookingCard(): ReactElement | null {
   const { openScreen } = useAppNavigation();

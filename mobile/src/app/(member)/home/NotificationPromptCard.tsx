@@ -3,8 +3,8 @@ import AppText from "@/src/components/AppText";
 import Button from "@/src/components/Button";
 import ButtonRow from "@/src/components/ButtonRow";
 import Card from "@/src/components/Card";
-import { usePushRegistration } from "@/src/lib/push";
-import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
+import { usePushRegistration } from "@/src/lib/resources/push";
+import { useMembershipStatus } from "@/src/lib/resources/useMembershipStatus";
 import { usePreferenceStore } from "@/src/stores/preferences";
 
 function dismissPrompt(): void {

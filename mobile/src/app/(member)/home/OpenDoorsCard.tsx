@@ -5,8 +5,8 @@ import Card from "@/src/components/Card";
 import DividedList from "@/src/components/DividedList";
 import DoorRow from "@/src/components/DoorRow";
 import QueryState from "@/src/components/QueryState";
-import { useDoors } from "@/src/lib/doors";
-import { useAppNavigation } from "@/src/lib/navigation";
+import { useDoors } from "@/src/lib/resources/doors";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
 
 export default function OpenDoorsCard(): ReactElement {
   const { openScreen } = useAppNavigation();

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import PendingOrderCard from "@/src/components/PendingOrderCard";
-import { usePendingOrdersQuery } from "@/src/lib/orders";
+import { usePendingOrdersQuery } from "@/src/lib/resources/orders";
 
 export default function PendingOrdersCard(): ReactNode {
   return usePendingOrdersQuery().data?.items.map((order) => (

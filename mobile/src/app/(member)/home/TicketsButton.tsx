@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import Button from "@/src/components/Button";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useUsableTickets } from "@/src/lib/tickets";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useUsableTickets } from "@/src/lib/resources/tickets";
 
 export default function TicketsButton(): ReactElement {
   const { openScreen } = useAppNavigation();

@@ -14,9 +14,9 @@ import EmptyState from "@/src/components/EmptyState";
 import MembershipCard from "@/src/components/MembershipCard";
 import Row from "@/src/components/Row";
 import Screen from "@/src/components/Screen";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useProfile } from "@/src/lib/profile";
-import { useMembershipStatus } from "@/src/lib/useMembershipStatus";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useMembershipStatus } from "@/src/lib/resources/useMembershipStatus";
 
 export default function HomePage(): ReactElement {
   const { openScreen } = useAppNavigation();

@@ -7,7 +7,7 @@ import Card from "@/src/components/Card";
 import HoldCountdown from "@/src/components/HoldCountdown";
 import Notice from "@/src/components/Notice";
 import { ORDER_STATE_TONES } from "@/src/constants/statusTones";
-import { ORDER_HEADINGS } from "@/src/lib/orders";
+import { ORDER_HEADINGS } from "@/src/lib/resources/orders";
 
 type Props = { order: Order };
 

@@ -8,7 +8,7 @@ import Divider from "@/src/components/Divider";
 import EventArtwork from "@/src/components/EventArtwork";
 import EventTimeRow from "@/src/components/EventTimeRow";
 import Row from "@/src/components/Row";
-import { formatPrice } from "@/src/lib/events";
+import { formatPrice } from "@/src/lib/resources/events";
 
 type Props = { order: Order };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import EmptyState from "@/src/components/EmptyState";
 import QueryState from "@/src/components/QueryState";
 import TicketPager from "@/src/components/TicketPager";
-import { useTicketsQuery } from "@/src/lib/tickets";
+import { useTicketsQuery } from "@/src/lib/resources/tickets";
 
 type Props = { orderId: string };
 

@@ -2,7 +2,7 @@ import type { Order } from "@hotcue/core/api/orders";
 import { useState, type ReactElement } from "react";
 import Button from "@/src/components/Button";
 import ConfirmDialog from "@/src/components/ConfirmDialog";
-import { cancelOrder, payOrder } from "@/src/lib/orders";
+import { cancelOrder, payOrder } from "@/src/lib/resources/orders";
 
 type Props = {
   order: Order;

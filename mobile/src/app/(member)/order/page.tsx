@@ -9,9 +9,9 @@ import Button from "@/src/components/Button";
 import CheckoutSteps from "@/src/components/CheckoutSteps";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
-import { useAppNavigation, useScreenParams } from "@/src/lib/navigation";
-import { useOrderQuery } from "@/src/lib/orders";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation, useScreenParams } from "@/src/lib/ui/navigation";
+import { useOrderQuery } from "@/src/lib/resources/orders";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 export default function OrderPage(): ReactElement {
   const { replaceScreen } = useAppNavigation();

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import Button from "@/src/components/Button";
 import Card from "@/src/components/Card";
 import DaySlotList from "@/src/components/DaySlotList";
-import { shareLineup } from "@/src/lib/schedule";
+import { shareLineup } from "@/src/lib/resources/schedule";
 
 type Props = {
   schedule: Schedule;

@@ -2,7 +2,7 @@ import type { Lineup } from "@hotcue/core/api/schedule";
 import { useEffect, type ReactElement } from "react";
 import Button from "@/src/components/Button";
 import { downloadFile } from "@/src/lib/api/download";
-import { shareLineup } from "@/src/lib/schedule";
+import { shareLineup } from "@/src/lib/resources/schedule";
 
 type Props = { lineup: Lineup };
 

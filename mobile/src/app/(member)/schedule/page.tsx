@@ -9,9 +9,9 @@ import Button from "@/src/components/Button";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import SegmentedControl from "@/src/components/SegmentedControl";
-import { listLabelOptions } from "@/src/lib/options";
-import { findLineup, useSchedule } from "@/src/lib/schedule";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { listLabelOptions } from "@/src/lib/ui/options";
+import { findLineup, useSchedule } from "@/src/lib/resources/schedule";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const PERIOD_LABELS = { today: "Today", week: "Week" };
 

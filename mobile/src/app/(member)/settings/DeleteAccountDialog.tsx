@@ -11,9 +11,9 @@ import Notice from "@/src/components/Notice";
 import QueryState from "@/src/components/QueryState";
 import { callEndpoint } from "@/src/lib/api/client";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useProfile } from "@/src/lib/profile";
-import { endSession } from "@/src/lib/session";
-import { showToast } from "@/src/lib/toast";
+import { useProfile } from "@/src/lib/resources/profile";
+import { endSession } from "@/src/lib/auth/session";
+import { showToast } from "@/src/lib/ui/toast";
 
 type Props = { onClose: () => void };
 

@@ -11,9 +11,9 @@ import DividedList from "@/src/components/DividedList";
 import { getErrorMessage } from "@/src/lib/api/errors";
 import { refreshApiQueries } from "@/src/lib/api/queryClient";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { useProfile } from "@/src/lib/profile";
-import { usePushRegistration } from "@/src/lib/push";
-import { showToast } from "@/src/lib/toast";
+import { useProfile } from "@/src/lib/resources/profile";
+import { usePushRegistration } from "@/src/lib/resources/push";
+import { showToast } from "@/src/lib/ui/toast";
 import { useIsOffline } from "@/src/stores/connectivity";
 
 const TOGGLE_TEXTS: Record<NotificationKind, { label: string; hint: string }> =

@@ -8,8 +8,8 @@ import ConfirmDialog from "@/src/components/ConfirmDialog";
 import { callEndpoint } from "@/src/lib/api/client";
 import { refreshApiQueries } from "@/src/lib/api/queryClient";
 import { useEndpointMutation } from "@/src/lib/api/useEndpointMutation";
-import { endSession } from "@/src/lib/session";
-import { refreshTickets } from "@/src/lib/tickets";
+import { endSession } from "@/src/lib/auth/session";
+import { refreshTickets } from "@/src/lib/resources/tickets";
 
 async function signOut(): Promise<void> {
   // The device must forget the session even when the server cannot be told.

@@ -10,7 +10,7 @@ import IconRow from "@/src/components/IconRow";
 import ListRow from "@/src/components/ListRow";
 import Screen from "@/src/components/Screen";
 import { resolveApiUrl } from "@/src/lib/api/client";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 
 export default function SettingsPage(): ReactElement {
   const { user, venue } = useProfile();

@@ -9,8 +9,8 @@ import EventArtwork from "@/src/components/EventArtwork";
 import Row from "@/src/components/Row";
 import TicketBadge from "@/src/components/TicketBadge";
 import { PRESSED_OPACITY, radii } from "@/src/constants/layout";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = {
   /** Represents its event: a usable ticket, if the event has one. */

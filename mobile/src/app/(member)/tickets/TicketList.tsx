@@ -7,8 +7,8 @@ import Card from "@/src/components/Card";
 import DividedList from "@/src/components/DividedList";
 import EmptyState from "@/src/components/EmptyState";
 import TicketPager from "@/src/components/TicketPager";
-import { useAppNavigation } from "@/src/lib/navigation";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type Props = { tickets: Ticket[]; requestedEventId: string | undefined };
 

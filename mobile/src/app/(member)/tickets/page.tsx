@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import TicketList from "@/src/app/(member)/tickets/TicketList";
 import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
-import { useScreenParams } from "@/src/lib/navigation";
-import { useTicketsQuery } from "@/src/lib/tickets";
+import { useScreenParams } from "@/src/lib/ui/navigation";
+import { useTicketsQuery } from "@/src/lib/resources/tickets";
 
 export default function TicketsPage(): ReactElement {
   const { eventId } = useScreenParams<"Tickets">();

@@ -10,7 +10,7 @@ import Row from "@/src/components/Row";
 import { spacing } from "@/src/constants/layout";
 import { callEndpoint } from "@/src/lib/api/client";
 import { printHtml } from "@/src/lib/device/print";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 import { renderDoorListHtml } from "@/src/lib/scanner/doorListHtml";
 import { formatArrivalCounts } from "@/src/lib/scanner/scanText";
 

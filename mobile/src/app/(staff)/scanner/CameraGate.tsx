@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { Linking, Platform } from "react-native";
 import CameraMessage from "@/src/app/(staff)/scanner/CameraMessage";
 import Button from "@/src/components/Button";
-import { useIsAppActive } from "@/src/lib/useIsAppActive";
+import { useIsAppActive } from "@/src/lib/device/useIsAppActive";
 
 type Props = {
   onLookUp: () => void;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { spacing } from "@/src/constants/layout";
-import { usePullToRefresh } from "@/src/lib/usePullToRefresh";
+import { usePullToRefresh } from "@/src/lib/ui/usePullToRefresh";
 
 type Props = { children: ReactNode };
 

@@ -10,7 +10,7 @@ import ListRow from "@/src/components/ListRow";
 import QueryState from "@/src/components/QueryState";
 import { SCAN_COLOR_TONES } from "@/src/constants/statusTones";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useProfile } from "@/src/lib/profile";
+import { useProfile } from "@/src/lib/resources/profile";
 import { joinPhrases } from "@/src/lib/scanner/scanText";
 
 const RECENT_SCAN_COUNT = 20;

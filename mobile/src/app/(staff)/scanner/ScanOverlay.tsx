@@ -20,7 +20,7 @@ import {
   describeSubject,
   NO_CONNECTION_MESSAGE,
 } from "@/src/lib/scanner/scanText";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const ICONS: Record<ScanColor, IconName> = {
   green: "check-circle",

@@ -5,7 +5,7 @@ import AppText from "@/src/components/AppText";
 import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
 import { MIN_TARGET_SIZE, spacing } from "@/src/constants/layout";
-import { useAppNavigation } from "@/src/lib/navigation";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
 import { summarizeArrivals } from "@/src/lib/scanner/scanText";
 
 type Props = {

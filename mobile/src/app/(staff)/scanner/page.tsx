@@ -24,8 +24,8 @@ import {
   createManualRequest,
 } from "@/src/lib/scanner/scanRequests";
 import { useScanSession } from "@/src/lib/scanner/useScanSession";
-import { useIsAppActive } from "@/src/lib/useIsAppActive";
-import { useLayout } from "@/src/lib/useLayout";
+import { useIsAppActive } from "@/src/lib/device/useIsAppActive";
+import { useLayout } from "@/src/lib/ui/useLayout";
 
 const ARRIVALS_POLL_INTERVAL_MS = 5 * SECOND_MS;
 

@@ -13,7 +13,7 @@ import {
   useEndpointQuery,
 } from "@/src/lib/api/useEndpointQuery";
 import { pruneCodeSecrets, saveCodeSecret } from "@/src/lib/codes/codeSecrets";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 const POLL_INTERVAL_MS = 4 * SECOND_MS;
 

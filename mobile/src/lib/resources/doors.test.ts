@@ -1,4 +1,4 @@
-import { getDoorRefetchDelayMs } from "@/src/lib/doors";
+import { getDoorRefetchDelayMs } from "@/src/lib/resources/doors";
 
 const FETCHED_AT_MS = Date.parse("2027-03-10T18:00:00Z");
 

@@ -8,7 +8,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { setStringAsync } from "expo-clipboard";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 import { shareLink } from "@/src/lib/device/share";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 export function useGuestPassAllowance(): UseQueryResult<GuestPassAllowance> {
   return useEndpointQuery(

@@ -1,8 +1,8 @@
 import type { VenueTime } from "@hotcue/core/model";
 import { MINUTE_MS } from "@hotcue/core/time/units";
 import { useMemo } from "react";
-import { useProfile } from "@/src/lib/profile";
-import { useServerTime } from "@/src/lib/serverTime";
+import { useProfile } from "@/src/lib/resources/profile";
+import { useServerTime } from "@/src/lib/time/serverTime";
 
 /** Returns the time parameters for core's rules, on server time. Updates at the start of each minute. */
 export function useVenueTime(): VenueTime {

@@ -15,7 +15,7 @@ import {
   useEndpointQuery,
 } from "@/src/lib/api/useEndpointQuery";
 import { openPaymentSheet } from "@/src/lib/device/paymentSheet";
-import { refreshTickets } from "@/src/lib/tickets";
+import { refreshTickets } from "@/src/lib/resources/tickets";
 
 export const ORDER_HEADINGS: Record<OrderState, string> = {
   pending: "Waiting for your payment",

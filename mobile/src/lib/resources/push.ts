@@ -1,7 +1,7 @@
 import { meEndpoints } from "@hotcue/core/api/me";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { callEndpoint } from "@/src/lib/api/client";
-import { getDependencies } from "@/src/lib/dependencies";
+import { getDependencies } from "@/src/lib/startup/dependencies";
 import type { PushPermission, PushService } from "@/src/lib/device/pushService";
 
 type PushRegistration = {

@@ -1,5 +1,5 @@
 import { refreshApiQueries } from "@/src/lib/api/queryClient";
-import { useAsyncAction } from "@/src/lib/useAsyncAction";
+import { useAsyncAction } from "@/src/lib/ui/useAsyncAction";
 
 /** Returns the props of a `RefreshControl` or list that refetches everything on screen. */
 export function usePullToRefresh(): {

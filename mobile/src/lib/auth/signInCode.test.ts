@@ -1,4 +1,4 @@
-import { extractSignInCode } from "@/src/lib/signInCode";
+import { extractSignInCode } from "@/src/lib/auth/signInCode";
 
 test.each([
   ["appends a typed digit", "00", "004", "004"],

@@ -1,4 +1,4 @@
-import { summarizeAccessHours } from "@/src/lib/accessHours";
+import { summarizeAccessHours } from "@/src/lib/resources/accessHours";
 
 function createPeriods(weekdays: number[], start: string, end: string) {
   return weekdays.map((weekday) => ({ weekday, start, end }));

@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 import { startConnectivityMonitor } from "@/src/lib/api/connectivityMonitor";
 import { startOfflineCacheWrites } from "@/src/lib/api/offlineCache";
 import { queryClient } from "@/src/lib/api/queryClient";
-import { restoreSession } from "@/src/lib/session";
+import { restoreSession } from "@/src/lib/auth/session";
 import { useSessionStore } from "@/src/stores/session";
 
 /** Starts everything that runs outside the component tree. The returned function stops it and keeps stored data. */

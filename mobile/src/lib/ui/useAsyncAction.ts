@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { getErrorMessage } from "@/src/lib/api/errors";
-import { showToast } from "@/src/lib/toast";
+import { showToast } from "@/src/lib/ui/toast";
 
 /** While the promise that `action` returns is pending, further calls are ignored. A rejection is shown as a toast. */
 export function useAsyncAction(action: () => unknown): {

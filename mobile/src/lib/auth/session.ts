@@ -7,7 +7,7 @@ import {
   readSecret,
   SESSION_TOKEN_KEY,
   writeSecret,
-} from "@/src/lib/secretStore";
+} from "@/src/lib/auth/secretStore";
 import { useClockStore } from "@/src/stores/clock";
 import { useSessionStore } from "@/src/stores/session";
 

@@ -4,7 +4,7 @@ import { getBookingState } from "@hotcue/core/rules/bookingState";
 import { MINUTE_MS } from "@hotcue/core/time/units";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
-import { useVenueTime } from "@/src/lib/useVenueTime";
+import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
 type UpcomingBookings = {
   /** Includes the bookings that the venue cancelled. */
