@@ -10,7 +10,6 @@ import MemberFilters, {
 import MemberLink from "@/src/app/(admin)/members/MemberLink";
 import Badge from "@/src/components/Badge";
 import Button from "@/src/components/Button";
-import ButtonRow from "@/src/components/ButtonRow";
 import DataTable from "@/src/components/DataTable";
 import type { Column } from "@/src/components/DataTable/types";
 import EmptyState from "@/src/components/EmptyState";
@@ -90,12 +89,6 @@ export default function AdminMembersPage(): ReactElement {
         />
       }
     >
-      {isCompact && (
-        <ButtonRow>
-          {importButton}
-          {exportButton}
-        </ButtonRow>
-      )}
       <MemberFilters
         filter={filter}
         counts={counts}
