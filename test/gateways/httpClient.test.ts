@@ -49,7 +49,7 @@ describe("createHttpClient", () => {
     const { url } = await startServer();
     const results = await Promise.allSettled([
       sendRequest(url, { apiKey: "hunter2\nhunter2" }),
-      sendRequest(url.replace("//", "//user:hunter2@")),
+      sendRequest(url.replace("//", "//user:hunter2@:")),
     ]);
     expect(results.map(({ status }) => status)).toEqual([
       "rejected",

@@ -1,6 +1,7 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
+import { memoizeByKey } from "../memoize.ts";
 
 /** The pool or an open transaction. Repository functions take one as their first parameter. */
 export type Executor = NodePgDatabase & { $client: Pool | PoolClient };
@@ -15,7 +16,11 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     application_name: "hotcue",
     max: 10,
     keepAlive: true,
+    // The default of 4 models a rotating disk, and makes the planner read every ticket to find those of one event.
+    options: "-c random_page_cost=1.1",
     connectionTimeoutMillis: 8_000,
+    // Frees a connection whose peer vanished without closing it, as in a database failover.
+    query_timeout: 30_000,
     // Releases the row locks of a process that stopped mid-transaction.
     idle_in_transaction_session_timeout: 30_000,
   });
@@ -29,20 +34,6 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     logger.debug({ err: error }, "idle database connection removed"),
   );
   return drizzle(pool, DRIZZLE_OPTIONS);
-}
-
-function memoizeByKey<Key extends object, Value>(
-  createValue: (key: Key) => Value,
-): (key: Key) => Value {
-  const values = new WeakMap<Key, Value>();
-  return (key) => {
-    let value = values.get(key);
-    if (value === undefined) {
-      value = createValue(key);
-      values.set(key, value);
-    }
-    return value;
-  };
 }
 
 /**

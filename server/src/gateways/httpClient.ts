@@ -1,3 +1,4 @@
+import { Agent, request as sendRequest } from "undici";
 import { z } from "zod";
 
 type HttpRequest = {
@@ -17,7 +18,9 @@ export type HttpResponse = {
 
 export type HttpClient = (request: HttpRequest) => Promise<HttpResponse>;
 
-const systemErrorSchema = z.object({ cause: z.object({ code: z.string() }) });
+const systemErrorSchema = z.object({
+  code: z.string().refine((code) => !/INVALID_(ARG|URL)/.test(code)),
+});
 
 /** Returns undefined when `text` is not JSON. */
 export function parseJson(text: string): unknown {
@@ -38,27 +41,32 @@ export function createHttpClient({
   baseUrl: string;
   headers: Record<string, string>;
 }): HttpClient {
+  const dispatcher = new Agent();
   return async ({ method, path, body, signal }) => {
     const requestLabel = `${serviceName} ${method} ${path}`.trim();
     const url = path === "" ? baseUrl : baseUrl.replace(/\/$/, "") + path;
     try {
-      const response = await fetch(url, {
+      const response = await sendRequest(url, {
         method,
-        headers: { ...headers, "content-type": "application/json" },
+        headers: {
+          ...headers,
+          "content-type": "application/json",
+          "user-agent": "Hotcue",
+        },
         body: body && JSON.stringify(body),
-        redirect: "manual",
         signal,
+        dispatcher,
       });
       return {
         requestLabel,
-        statusCode: response.status,
-        body: parseJson(await response.text()),
+        statusCode: response.statusCode,
+        body: parseJson(await response.body.text()),
       };
     } catch (error) {
-      // `error` is not attached as the cause: fetch quotes invalid header values and URL credentials.
+      // `error` is not attached as the cause: it can quote a malformed URL, credentials included.
       const reason = signal.aborted
         ? "timeout"
-        : (systemErrorSchema.safeParse(error).data?.cause.code ??
+        : (systemErrorSchema.safeParse(error).data?.code ??
           "invalid URL or credentials");
       throw new Error(`${requestLabel} failed: ${reason}`);
     }

@@ -1,4 +1,8 @@
-import { and, eq, lte, ne, sql, type SQL } from "drizzle-orm";
+import { and, eq, lte, ne, type SQL } from "drizzle-orm";
+import {
+  buildLookupCondition,
+  defineBatchedLookup,
+} from "../../db/batching.ts";
 import {
   definePreparedQuery,
   type Executor,
@@ -17,6 +21,7 @@ export type SessionUser = Pick<
 const getSessionUserQuery = definePreparedQuery((executor) =>
   executor
     .select({
+      key: sessions.tokenHash,
       id: users.id,
       role: users.role,
       tierId: users.tierId,
@@ -27,17 +32,13 @@ const getSessionUserQuery = definePreparedQuery((executor) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+    .where(buildLookupCondition(sessions.tokenHash))
     .prepare("find_session_user"),
 );
 
-export async function findSessionUser(
-  executor: Executor,
-  tokenHash: string,
-): Promise<SessionUser | undefined> {
-  const [user] = await getSessionUserQuery(executor).execute({ tokenHash });
-  return user;
-}
+/** Takes the hash of a token. */
+export const findSessionUser =
+  defineBatchedLookup<SessionUser>(getSessionUserQuery);
 
 export async function insertSession(
   executor: Executor,

@@ -128,32 +128,57 @@ function reserveUnderLock(
   });
 }
 
-/** Takes seats for `request`, replacing the buyer's pending order. Returns null when a concurrent request of the same buyer came first. */
-export async function reserveOrder(
+/** `held` includes lapsed holds, so this is a lower bound of the seats left. */
+function countUnheldSeats({ capacity, sold, held }: EventRow): number {
+  return capacity - sold - held;
+}
+
+/** Reads the checkout state with no lock, and throws the refusal of a new order that it rules out. */
+async function loadValidatedState(
   context: AppContext,
   request: ReservationRequest,
-): Promise<Reservation | null> {
+): Promise<CheckoutState> {
   const { database } = context;
   const state = requireRecord(
     await loadCheckoutState(database, request),
     "event",
   );
+  if (state.repeatedOrder) return state;
+  const unheldSeatCount = countUnheldSeats(state.event);
+  const { seatsLeft } =
+    request.quantity <= unheldSeatCount
+      ? { seatsLeft: unheldSeatCount }
+      : requireRecord(
+          await findEvent(database, request.eventId, request.now),
+          "event",
+        );
+  assertPurchaseAllowed(context, request, state, seatsLeft);
+  return state;
+}
+
+/** Takes seats for `request`, replacing the buyer's pending order. Returns null when a concurrent request of the same buyer came first. */
+export async function reserveOrder(
+  context: AppContext,
+  request: ReservationRequest,
+): Promise<Reservation | null> {
+  const state = await loadValidatedState(context, request);
   const { event, repeatedOrder, pendingOrder } = state;
   if (repeatedOrder) return { type: "stored", orderId: repeatedOrder.id };
 
-  // `held` includes lapsed holds, which matter only when the event looks full.
-  const unheldSeatCount = event.capacity - event.sold - event.held;
-  const hasRoom = request.quantity <= unheldSeatCount;
-  const seatsLeft = hasRoom
-    ? unheldSeatCount
-    : requireRecord(await findEvent(database, event.id, request.now), "event")
-        .seatsLeft;
-  assertPurchaseAllowed(context, request, state, seatsLeft);
-
   if (pendingOrder) await cancelReplacedPayment(context, pendingOrder);
-  const needsLock = pendingOrder !== null || !hasRoom || event.priceCents === 0;
-  const reservation = needsLock
-    ? null
-    : await holdSeats(context, database, request, state);
-  return reservation ?? reserveUnderLock(context, request, pendingOrder);
+  else if (
+    event.priceCents > 0 &&
+    request.quantity <= countUnheldSeats(event)
+  ) {
+    const reservation = await holdSeats(
+      context,
+      context.database,
+      request,
+      state,
+    );
+    if (reservation) return reservation;
+    // Refuses those who lost the race for the last seats, before they queue for the event's lock.
+    await loadValidatedState(context, request);
+  }
+  return reserveUnderLock(context, request, pendingOrder);
 }

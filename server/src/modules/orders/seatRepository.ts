@@ -3,6 +3,7 @@ import { HOLD_EXPIRED_MESSAGE } from "@hotcue/core/rules/orders";
 import { and, eq, lte, sql, type SQL } from "drizzle-orm";
 import type { PgUpdateSetSource } from "drizzle-orm/pg-core";
 import { DatabaseError } from "pg";
+import { defineBatchedQuery } from "../../db/batching.ts";
 import {
   definePreparedQuery,
   getOnlyRow,
@@ -46,7 +47,7 @@ async function moveSeats(
     .where(eq(events.id, eventId));
 }
 
-function countSeats(orderRows: OrderRow[]): number {
+function countSeats(orderRows: { quantity: number }[]): number {
   return orderRows.reduce((seatCount, order) => seatCount + order.quantity, 0);
 }
 
@@ -140,57 +141,52 @@ const RESERVE_SEATS_SQL = `
   with reserved as (
     update events set held = held + $2
     where id = $1 and cancelled_at is null and sold + held + $2 <= capacity
-    returning id
+    returning id as event_id
   )
-  insert into orders (event_id, quantity, state, id, user_id, amount_cents, currency, payment_intent_id,
+  insert into orders (event_id, state, id, user_id, quantity, amount_cents, currency, payment_intent_id,
     hold_expires_at, idempotency_key, created_at, next_poll_at)
-  select id, $2, 'pending', $3, $4, $5, $6, $7, $8, $9, $10, $10 from reserved`;
+  select event_id, 'pending', requested.*, "createdAt"
+  from reserved, json_to_recordset($3) as requested (id uuid, "userId" uuid, quantity int, "amountCents" int,
+    currency text, "paymentIntentId" text, "holdExpiresAt" timestamptz, "idempotencyKey" uuid, "createdAt" timestamptz)`;
 
-/**
- * Inserts `order` and holds its seats. Returns false, with no change, when the counters leave no room
- * or the buyer has another order that is pending or has the same `idempotencyKey`.
- */
-export async function reserveSeats(
+/** Inserts all of `pendingOrders` and holds their seats, or returns false and changes nothing. */
+async function insertHolds(
   executor: Executor,
-  order: PendingOrder,
+  eventId: string,
+  pendingOrders: PendingOrder[],
 ): Promise<boolean> {
-  const {
-    eventId,
-    quantity,
-    id,
-    userId,
-    amountCents,
-    currency,
-    paymentIntentId,
-    holdExpiresAt,
-    idempotencyKey,
-    createdAt,
-  } = order;
-  const values = [
-    eventId,
-    quantity,
-    id,
-    userId,
-    amountCents,
-    currency,
-    paymentIntentId,
-    holdExpiresAt,
-    idempotencyKey,
-    createdAt,
-  ];
   try {
-    return (
-      (
-        await executor.$client.query({
-          name: "reserve_seats",
-          text: RESERVE_SEATS_SQL,
-          values,
-        })
-      ).rowCount === 1
-    );
+    const { rowCount } = await executor.$client.query({
+      name: "reserve_seats",
+      text: RESERVE_SEATS_SQL,
+      values: [
+        eventId,
+        countSeats(pendingOrders),
+        JSON.stringify(pendingOrders),
+      ],
+    });
+    return rowCount === pendingOrders.length;
   } catch (error) {
     if (error instanceof DatabaseError && error.code === UNIQUE_VIOLATION)
       return false;
     throw error;
   }
 }
+
+/**
+ * Inserts an order and holds its seats. Returns false, with no change, when the counters leave no room
+ * or the buyer has another order that is pending or has the same `idempotencyKey`.
+ * Simultaneous orders for one event share a commit, because its row stays locked until each commit is flushed.
+ */
+export const reserveSeats = defineBatchedQuery<PendingOrder, boolean>(
+  async (executor, batch) => {
+    const eventInserts: Record<string, Promise<boolean>> = {};
+    return batch.map(async (order) => {
+      const { eventId } = order;
+      const eventOrders = batch.filter((other) => other.eventId === eventId);
+      eventInserts[eventId] ??= insertHolds(executor, eventId, eventOrders);
+      if (await eventInserts[eventId]) return true;
+      return eventOrders.length > 1 && insertHolds(executor, eventId, [order]);
+    });
+  },
+);

@@ -2,6 +2,10 @@ import type { ScanDetails } from "@hotcue/core/api/scan";
 import type { ScannedTicket } from "@hotcue/core/rules/scan";
 import { and, eq, gt, isNull, sql, type SQL } from "drizzle-orm";
 import {
+  buildLookupCondition,
+  defineBatchedLookup,
+} from "../../db/batching.ts";
+import {
   definePreparedQuery,
   type Executor,
   type Transaction,
@@ -44,21 +48,21 @@ export const IS_TICKET_OWNER = and(
 
 const getTicketQuery = definePreparedQuery((executor) =>
   executor
-    .select({ ...OWNED_TICKET_COLUMNS, secret: tickets.secret })
+    .select({
+      ...OWNED_TICKET_COLUMNS,
+      key: tickets.id,
+      secret: tickets.secret,
+    })
     .from(tickets)
     .innerJoin(events, eq(events.id, tickets.eventId))
     .innerJoin(users, IS_TICKET_OWNER)
-    .where(eq(tickets.id, sql.placeholder("ticketId")))
+    .where(buildLookupCondition(tickets.id))
     .prepare("find_scanned_ticket"),
 );
 
-export async function findScannedTicket(
-  executor: Executor,
-  ticketId: string,
-): Promise<(OwnedTicket & { secret: string }) | undefined> {
-  const [ticket] = await getTicketQuery(executor).execute({ ticketId });
-  return ticket;
-}
+export const findScannedTicket = defineBatchedLookup<
+  OwnedTicket & { secret: string }
+>(getTicketQuery);
 
 const getAdmitTicketQuery = definePreparedQuery((executor) => {
   const isUnchanged = and(
