@@ -2,7 +2,7 @@ import type { Page, PageQuery } from "@hotcue/core/api/paging";
 import { and, asc, desc, sql, type SQL } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
-type PageableSelect<Row> = {
+export type PageableSelect<Row> = {
   where(condition: SQL | undefined): {
     orderBy(...columns: SQL[]): { limit(rowCount: number): PromiseLike<Row[]> };
   };
@@ -12,7 +12,7 @@ type PageOptions = PageQuery & {
   /** The table that owns `sortColumns` and each row's `id`. */
   table: PgTable & { id: PgColumn };
   /** NOT NULL columns. `id` is appended to make the order total. */
-  sortColumns: PgColumn[];
+  sortColumns: (PgColumn | SQL)[];
   isDescending?: boolean;
   where?: SQL;
 };

@@ -274,10 +274,13 @@ CREATE INDEX "scan_logs_kind_at_id_index" ON "scan_logs" USING btree ("kind","at
 CREATE INDEX "scan_logs_result_at_id_index" ON "scan_logs" USING btree ("result","at","id") WHERE result <> 'ok';--> statement-breakpoint
 CREATE INDEX "scan_logs_refusal_index" ON "scan_logs" USING btree ("at","id") WHERE result <> 'ok';--> statement-breakpoint
 CREATE INDEX "scan_logs_method_at_id_index" ON "scan_logs" USING btree ("method","at","id") WHERE method <> 'scan';--> statement-breakpoint
+CREATE INDEX "scan_logs_refusal_kind_index" ON "scan_logs" USING btree ("kind","at","id") WHERE result <> 'ok';--> statement-breakpoint
+CREATE INDEX "scan_logs_refusal_method_index" ON "scan_logs" USING btree ("method","at","id") WHERE result <> 'ok' and method <> 'scan';--> statement-breakpoint
 CREATE UNIQUE INDEX "scan_logs_staff_id_idempotency_key_index" ON "scan_logs" USING btree ("staff_id","idempotency_key") WHERE idempotency_key is not null;--> statement-breakpoint
 CREATE INDEX "schedule_slots_date_start_id_index" ON "schedule_slots" USING btree ("date","start","id");--> statement-breakpoint
 CREATE INDEX "events_starts_at_id_index" ON "events" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "events_ends_at_index" ON "events" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "events_title_trigram_index" ON "events" USING gin (normalize_search_text(title) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "orders_event_id_created_at_id_index" ON "orders" USING btree ("event_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_created_at_id_index" ON "orders" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_created_at_id_index" ON "orders" USING btree ("created_at","id");--> statement-breakpoint

@@ -56,6 +56,12 @@ export const scanLogs = pgTable(
     index()
       .on(table.method, table.at, table.id)
       .where(sql`method <> 'scan'`),
+    index("scan_logs_refusal_kind_index")
+      .on(table.kind, table.at, table.id)
+      .where(sql`result <> 'ok'`),
+    index("scan_logs_refusal_method_index")
+      .on(table.method, table.at, table.id)
+      .where(sql`result <> 'ok' and method <> 'scan'`),
     uniqueIndex()
       .on(table.staffId, table.idempotencyKey)
       .where(sql`idempotency_key is not null`),

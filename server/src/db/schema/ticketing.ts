@@ -41,6 +41,10 @@ export const events = pgTable(
     ),
     index().on(table.startsAt, table.id),
     index().on(table.endsAt),
+    index("events_title_trigram_index").using(
+      "gin",
+      sql`normalize_search_text(title) gin_trgm_ops`,
+    ),
   ],
 );
 

@@ -29,6 +29,7 @@ import {
   type HostedPass,
   type OwnedTicket,
 } from "../scans/repository.ts";
+import { selectUsersByName } from "../users/nameSearch.ts";
 import type { UserRow } from "../users/repository.ts";
 
 /** Selects the events that have not ended at `now` and start by `latestStart`. */
@@ -133,7 +134,7 @@ export type MemberSummary = Pick<
 };
 
 /** Lists users by name. `storedStatus` does not account for a lapsed `expiresAt`. */
-export function listMembers(
+export async function listMembers(
   executor: Executor,
   {
     search,
@@ -141,23 +142,26 @@ export function listMembers(
     storedStatus,
   }: SearchOptions & { storedStatus?: UserRow["status"] },
 ): Promise<MemberSummary[]> {
-  return executor
-    .select({
-      ...OWNED_TICKET_COLUMNS.owner,
-      expiresAt: users.expiresAt,
-      tierName: tiers.name,
-    })
-    .from(users)
-    .leftJoin(tiers, eq(tiers.id, users.tierId))
-    .where(
-      and(
+  const { items } = await selectUsersByName<MemberSummary>(
+    () =>
+      executor
+        .select({
+          ...OWNED_TICKET_COLUMNS.owner,
+          expiresAt: users.expiresAt,
+          tierName: tiers.name,
+        })
+        .from(users)
+        .leftJoin(tiers, eq(tiers.id, users.tierId)),
+    {
+      search,
+      limit,
+      where: and(
         isNull(users.deletedAt),
         storedStatus && eq(users.status, storedStatus),
-        buildSearchCondition(users.searchText, search),
       ),
-    )
-    .orderBy(users.searchText, users.id)
-    .limit(limit);
+    },
+  );
+  return items;
 }
 
 export function countEventArrivals(

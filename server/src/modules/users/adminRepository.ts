@@ -27,12 +27,13 @@ import {
   type Executor,
   type Transaction,
 } from "../../db/database.ts";
-import { selectPage } from "../../db/paging.ts";
+import { selectPage, type PageableSelect } from "../../db/paging.ts";
 import { guestPasses } from "../../db/schema/guestPasses.ts";
 import { tiers } from "../../db/schema/tiers.ts";
 import { users } from "../../db/schema/users.ts";
 import { buildSearchCondition } from "../../db/search.ts";
 import { generateSecret } from "../../secrets.ts";
+import { selectUsersByName } from "./nameSearch.ts";
 import type { UserRow } from "./repository.ts";
 
 export type AdminUserRow = UserRow & { tierName: string | null };
@@ -76,20 +77,22 @@ export function listUserRows(
   query: UserQuery & PageQuery,
   venueTime: VenueTime,
 ): Promise<Page<AdminUserRow>> {
-  return selectPage(
+  const createSelect = (): PageableSelect<AdminUserRow> =>
     executor
       .select({ ...getTableColumns(users), tierName: tiers.name })
       .from(users)
-      .leftJoin(tiers, eq(tiers.id, users.tierId)),
-    {
+      .leftJoin(tiers, eq(tiers.id, users.tierId));
+  if (query.filter === "expiring")
+    return selectPage(createSelect(), {
       ...query,
       table: users,
-      sortColumns: [
-        query.filter === "expiring" ? users.expiresAt : users.searchText,
-      ],
+      sortColumns: [users.expiresAt],
       where: buildUserCondition(query, venueTime),
-    },
-  );
+    });
+  return selectUsersByName(createSelect, {
+    ...query,
+    where: buildUserCondition({ filter: query.filter }, venueTime),
+  });
 }
 
 export async function countUsers(

@@ -39,6 +39,31 @@ test("search ignores case and accents, and the result has no secret", async ({
   });
 });
 
+test("search pages are complete where matches are frequent and where they are rare", async ({
+  server,
+}) => {
+  const readUsers = await createReader(server);
+  const names = Array.from(
+    { length: 60 },
+    (_, index) =>
+      `${100 + index} ${index < 7 || index % 20 === 0 ? "Quinn" : "Lee"}`,
+  );
+  for (const displayName of names)
+    await createTestUser(server, { displayName });
+
+  const foundNames = [];
+  let cursorQuery = "";
+  do {
+    const { items, nextCursor } = await readUsers(
+      `?search=quinn&limit=2${cursorQuery}`,
+    );
+    foundNames.push(...items.map(({ displayName }) => displayName));
+    cursorQuery = nextCursor && `&cursor=${nextCursor}`;
+  } while (cursorQuery);
+
+  expect(foundNames).toEqual(names.filter((name) => name.endsWith("Quinn")));
+});
+
 test("filters and counts use the effective status and skip deleted accounts", async ({
   server,
 }) => {
