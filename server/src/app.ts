@@ -4,10 +4,7 @@ import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
 } from "fastify";
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 import type { AppContext } from "./context.ts";
 import { registerAuthorization } from "./http/authorization.ts";
 import {
@@ -16,6 +13,7 @@ import {
   sendErrorResponse,
 } from "./http/errorHandler.ts";
 import { registerOpenApi } from "./http/openApi.ts";
+import { compileResponseSerializer } from "./http/responseSerializer.ts";
 import { registerWebApp } from "./http/webApp.ts";
 import { registerModuleRoutes } from "./modules/routes.ts";
 
@@ -68,7 +66,7 @@ export async function buildServer(
   registerCommonHooks(app);
   await app.register(async (scope) => {
     scope.setValidatorCompiler(validatorCompiler);
-    scope.setSerializerCompiler(serializerCompiler);
+    scope.setSerializerCompiler(compileResponseSerializer);
     await scope.register(fastifyMultipart);
     registerAuthorization(scope, context);
     await registerOpenApi(scope);

@@ -14,7 +14,7 @@ type CsvExport<Row> = {
 const BATCH_SIZE = 2000;
 
 /** A spreadsheet evaluates a cell that starts with one of these. Papa's default pattern misses multi-line cells. */
-export const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 function formatRows(rows: unknown[][]): string {
   return rows.length === 0

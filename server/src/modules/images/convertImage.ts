@@ -5,6 +5,9 @@ const MAX_MEGAPIXELS = 50;
 const MAX_EDGE_PIXELS = 1920;
 const ACCEPTED_FORMATS = ["jpeg", "png", "webp"];
 
+// The cache would retain the decoder of a 50-megapixel upload, and no input is read twice.
+sharp.cache(false);
+
 function throwInvalidImage(): never {
   throw new RefusalError(400, {
     code: "invalid_image",
