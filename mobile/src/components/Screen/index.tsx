@@ -14,8 +14,8 @@ import OfflineBanner from "@/src/components/Screen/OfflineBanner";
 import { RevealViewContext } from "@/src/components/Screen/revealViewContext";
 import TitleRow from "@/src/components/Screen/TitleRow";
 import { contentWidths, spacing } from "@/src/constants/layout";
-import { useScreenPlacement } from "@/src/lib/ui/navigation";
 import { refreshProfile } from "@/src/lib/resources/profile";
+import { useScreenPlacement } from "@/src/lib/ui/navigation";
 import { useLayout } from "@/src/lib/ui/useLayout";
 import { usePullToRefresh } from "@/src/lib/ui/usePullToRefresh";
 
@@ -63,6 +63,7 @@ export default function Screen({
   ];
   const body = (
     <View
+      ref={bodyRef}
       role="main"
       style={[columnStyle, isScrollable ? styles.section : styles.fill]}
     >

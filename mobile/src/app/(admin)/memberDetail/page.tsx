@@ -9,11 +9,9 @@ import QueryState from "@/src/components/QueryState";
 import Screen from "@/src/components/Screen";
 import { useEndpointQuery } from "@/src/lib/api/useEndpointQuery";
 import { useScreenParams } from "@/src/lib/ui/navigation";
-import { useLayout } from "@/src/lib/ui/useLayout";
 
 export default function AdminMemberDetailPage(): ReactElement {
   const { userId } = useScreenParams<"AdminMemberDetail">();
-  const { isCompact } = useLayout();
   const query = useEndpointQuery(adminUserEndpoints.get, {
     params: { id: userId },
   });

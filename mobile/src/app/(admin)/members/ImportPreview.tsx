@@ -7,7 +7,6 @@ import CountTiles from "@/src/components/CountTiles";
 import DividedList from "@/src/components/DividedList";
 import ListRow from "@/src/components/ListRow";
 import Notice from "@/src/components/Notice";
-import Row from "@/src/components/Row";
 import { formatExpiry } from "@/src/lib/resources/members";
 
 type Props = { report: ImportReport };
