@@ -5,7 +5,7 @@ import {
 import { formatCount } from "@hotcue/core/labels";
 import { useMutation } from "@tanstack/react-query";
 import { getDocumentAsync } from "expo-document-picker";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import ImportInstructions from "@/src/app/(admin)/members/ImportInstructions";
 import ImportPreview from "@/src/app/(admin)/members/ImportPreview";
 import Button from "@/src/components/Button";
@@ -37,10 +37,12 @@ export default function ImportDialog({ onClose }: Props): ReactElement {
       showToast(`${formatCount(countChanges(result), "member")} imported`);
     },
   });
+  const [pickerFailureMessage, setPickerFailureMessage] = useState<string>();
   const { data: report, variables: file } = preview;
   const isImportable = report?.errorCount === 0 && countChanges(report) > 0;
 
   async function chooseFile(): Promise<void> {
+    setPickerFailureMessage(undefined);
     // No type filter: Android and Windows report CSV files under several unrelated media types.
     const { assets } = await getDocumentAsync({ base64: false });
     if (!assets?.[0]) return;
@@ -56,7 +58,10 @@ export default function ImportDialog({ onClose }: Props): ReactElement {
     <>
       <Notice
         tone="danger"
-        message={importMutation.error && getErrorMessage(importMutation.error)}
+        message={
+          pickerFailureMessage ??
+          (importMutation.error && getErrorMessage(importMutation.error))
+        }
       />
       <ButtonRow>
         <Button
@@ -64,7 +69,13 @@ export default function ImportDialog({ onClose }: Props): ReactElement {
           variant={isImportable ? "secondary" : "primary"}
           isDisabled={preview.isPending || importMutation.isPending}
           isOnlineOnly
-          onPress={chooseFile}
+          onPress={() =>
+            chooseFile().catch(() =>
+              setPickerFailureMessage(
+                "That file couldn't be opened. Save it to this device, then choose it again.",
+              ),
+            )
+          }
         />
         {isImportable && file && (
           <Button
