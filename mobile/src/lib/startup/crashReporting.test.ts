@@ -40,7 +40,7 @@ function loadCrashReporting({
       isCrashlyticsCollectionEnabled: isCollectionEnabled,
       isErrorGenerationOnJSCrashEnabled: true,
       isCrashlyticsJavascriptExceptionHandlerChainingEnabled:
-        require("../../firebase.json")["react-native"]
+        require("../../../firebase.json")["react-native"]
           .crashlytics_javascript_exception_handler_chaining_enabled,
     },
   };
