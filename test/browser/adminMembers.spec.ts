@@ -195,3 +195,19 @@ test("the member page shows door conditions and history, and signs devices out",
   }
   expect((await server.sendRequest(member, "GET /me")).statusCode).toBe(401);
 });
+
+test("the next page of members starts at its first row", async ({
+  server,
+  openApp,
+}) => {
+  for (let index = 10; index < 50; index += 1)
+    await createTestUser(server, { displayName: `Member ${index}` });
+  const page = await openApp(await createTestAdmin(server), {
+    path: "/admin/members",
+  });
+
+  await getButton(page, "Next").click();
+
+  await expect(getButton(page, "Open Member 29")).toBeInViewport();
+  await expect(getVisibleText(page, "21 – 40 of 41")).toBeVisible();
+});

@@ -86,3 +86,19 @@ for (const viewport of [
     }
   });
 }
+
+test("an admin's menu fits a laptop screen and expands to the member pages", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createTestAdmin(server), {
+    viewport: DESKTOP_VIEWPORT,
+  });
+  const menu = page.getByRole("navigation");
+  await expect(getButton(menu, "System status")).toBeInViewport({ ratio: 1 });
+
+  await getButton(menu, "Member pages").click();
+  await getButton(menu, "Doors").click();
+
+  await expect(page).toHaveURL("/app/doors");
+});
