@@ -16,7 +16,7 @@ import {
 } from "../../support/ticketingInvariants.ts";
 
 /** Covers pg-boss's maintenance and cron intervals, which run on real time. */
-export const JOB_TIMEOUT_MS = 180_000;
+export const JOB_TIMEOUT_MS = 240_000;
 
 function listCharges({ paymentServer }: ProductionServer) {
   return [...paymentServer.state.payments.values()].map((payment) => ({
@@ -91,6 +91,14 @@ export function listSubjects({ inbox }: ProductionServer, recipient) {
   return inbox.listMessages(recipient.email).map(({ subject }) => subject);
 }
 
+// Excludes the scheduled job that claims orders with SKIP LOCKED, which a table lock also blocks.
+function countBlockedRequests({ database }: ProductionServer) {
+  return database.$count(
+    sql`pg_stat_activity`,
+    sql`datname = current_database() and wait_event = 'relation' and query not ilike '%skip locked%'`,
+  );
+}
+
 /** Runs `injectFault` while `sendRequest` waits to write to `tableName`. Returns null when no response arrives. */
 export function interruptWrite<Response>(
   server: ProductionServer,
@@ -105,7 +113,12 @@ export function interruptWrite<Response>(
       ),
     startRequests: () => sendRequest().catch(() => null),
     blockedCount: 1,
-    whileBlocked: injectFault,
+    async whileBlocked() {
+      await expect
+        .poll(() => countBlockedRequests(server), { timeout: 20_000 })
+        .toBe(1);
+      await injectFault();
+    },
   });
 }
 
