@@ -1,9 +1,7 @@
-import { openURL } from "expo-linking";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement } from "react";
 import {
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -13,9 +11,10 @@ import CodeForm from "@/src/app/(auth)/signIn/CodeForm";
 import EmailForm from "@/src/app/(auth)/signIn/EmailForm";
 import AppText from "@/src/components/AppText";
 import Logo from "@/src/components/Logo";
+import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
 import { radii, spacing } from "@/src/constants/layout";
-import { resolveApiUrl } from "@/src/lib/api/client";
+import { openPrivacyPolicy } from "@/src/lib/resources/privacyPolicy";
 import { useLayout } from "@/src/lib/ui/useLayout";
 
 export default function SignInPage(): ReactElement {
@@ -56,9 +55,9 @@ export default function SignInPage(): ReactElement {
               />
             )}
           </View>
-          <Pressable
+          <Touchable
             role="button"
-            onPress={() => void openURL(resolveApiUrl("/privacy"))}
+            onPress={openPrivacyPolicy}
             style={styles.privacyLink}
           >
             <AppText
@@ -68,7 +67,7 @@ export default function SignInPage(): ReactElement {
             >
               Privacy policy
             </AppText>
-          </Pressable>
+          </Touchable>
         </ScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
 import ColumnGrid from "@/src/components/ColumnGrid";
+import Touchable from "@/src/components/Touchable";
 import { colors, type ColorName } from "@/src/constants/colors";
-import {
-  MIN_TARGET_SIZE,
-  PRESSED_OPACITY,
-  radii,
-} from "@/src/constants/layout";
+import { MIN_TARGET_SIZE, radii } from "@/src/constants/layout";
 import { useLayout } from "@/src/lib/ui/useLayout";
 
 const SLOT_GAP = 6;
@@ -57,16 +54,15 @@ export default function SlotGrid({
           const { fill, border, text } = getAppearance(slot);
           const isOwn = occupancy === "yours";
           return (
-            <Pressable
+            <Touchable
               key={startsAt}
               role="radio"
               aria-label={occupancy ? `${label}, ${occupancy}` : label}
               aria-checked={startsAt === value}
               onPress={() => onChange(startsAt)}
-              style={({ pressed }) => [
+              style={[
                 styles.slot,
                 { backgroundColor: colors[fill], borderColor: colors[border] },
-                pressed && styles.pressed,
               ]}
             >
               <AppText
@@ -82,7 +78,7 @@ export default function SlotGrid({
                   Yours
                 </AppText>
               )}
-            </Pressable>
+            </Touchable>
           );
         })}
       </ColumnGrid>
@@ -99,5 +95,4 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
   },
   unavailable: { fontWeight: "400", textDecorationLine: "line-through" },
-  pressed: { opacity: PRESSED_OPACITY },
 });

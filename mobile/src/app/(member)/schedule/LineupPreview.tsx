@@ -42,7 +42,7 @@ export default function LineupPreview({ schedule, date }: Props): ReactElement {
       />
     );
 
-  // The closing act is billed first.
+  // Reversed, so that the performer of the last slot is listed first.
   const names = [
     ...new Set(
       listDateSlots(schedule.items, date)

@@ -12,7 +12,7 @@ import { endSession } from "@/src/lib/auth/session";
 import { refreshTickets } from "@/src/lib/resources/tickets";
 
 async function signOut(): Promise<void> {
-  // The device must forget the session even when the server cannot be told.
+  // The local session ends even when the request fails.
   await callEndpoint(authEndpoints.signOut, {}).catch(() => undefined);
   await endSession();
 }

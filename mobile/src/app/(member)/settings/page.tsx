@@ -1,4 +1,3 @@
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 import DeleteAccountCard from "@/src/app/(member)/settings/DeleteAccountCard";
 import NotificationsCard from "@/src/app/(member)/settings/NotificationsCard";
@@ -9,7 +8,7 @@ import DividedList from "@/src/components/DividedList";
 import IconRow from "@/src/components/IconRow";
 import ListRow from "@/src/components/ListRow";
 import Screen from "@/src/components/Screen";
-import { resolveApiUrl } from "@/src/lib/api/client";
+import { openPrivacyPolicy } from "@/src/lib/resources/privacyPolicy";
 import { useProfile } from "@/src/lib/resources/profile";
 
 export default function SettingsPage(): ReactElement {
@@ -28,7 +27,7 @@ export default function SettingsPage(): ReactElement {
           <ListRow
             title="Privacy policy"
             subtitle="What we store and why"
-            onPress={() => void openURL(resolveApiUrl("/privacy"))}
+            onPress={openPrivacyPolicy}
           />
         </DividedList>
       </Card>

@@ -3,12 +3,13 @@ import { formatCount } from "@hotcue/core/labels";
 import { isTicketUsable } from "@hotcue/core/rules/tickets";
 import { formatDateTime } from "@hotcue/core/time/format";
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AppText from "@/src/components/AppText";
 import EventArtwork from "@/src/components/EventArtwork";
 import Row from "@/src/components/Row";
 import TicketBadge from "@/src/components/TicketBadge";
-import { PRESSED_OPACITY, radii } from "@/src/constants/layout";
+import Touchable from "@/src/components/Touchable";
+import { radii } from "@/src/constants/layout";
 import { useAppNavigation } from "@/src/lib/ui/navigation";
 import { useVenueTime } from "@/src/lib/time/useVenueTime";
 
@@ -27,10 +28,9 @@ export default function EventTicketsRow({
   const { event } = ticket;
   const isUsable = isTicketUsable(ticket, now);
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={() => openScreen("Tickets", { eventId: event.id })}
-      style={({ pressed }) => pressed && styles.pressed}
     >
       <Row gap="md">
         <EventArtwork
@@ -50,12 +50,11 @@ export default function EventTicketsRow({
         </View>
         <TicketBadge ticket={ticket} now={now} />
       </Row>
-    </Pressable>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  pressed: { opacity: PRESSED_OPACITY },
   thumbnail: { borderRadius: radii.md, height: 48, width: 48 },
   text: { flex: 1 },
 });

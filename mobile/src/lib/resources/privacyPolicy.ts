@@ -1,0 +1,6 @@
+import { openURL } from "expo-linking";
+import { resolveApiUrl } from "@/src/lib/api/client";
+
+export function openPrivacyPolicy(): void {
+  void openURL(resolveApiUrl("/privacy"));
+}
