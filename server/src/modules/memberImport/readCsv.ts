@@ -1,4 +1,5 @@
 import { MAX_IMPORT_ROW_COUNT } from "@hotcue/core/api/memberImport";
+import { formatCount } from "@hotcue/core/labels";
 import {
   hasValue,
   quoteCell,
@@ -20,6 +21,8 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=.{1,2}\n/i;
 // The size of an Excel sheet. It bounds the time spent on empty rows and cells.
 const MAX_ROW_NUMBER = 1_048_576;
 const MAX_COLUMN_COUNT = 16_384;
+/** Papa allocates all the cells of a row before they can be counted. */
+const MAX_LINE_LENGTH = 100_000;
 
 type ParsedCsv = { rows: SheetRow[]; malformedRow?: SheetRow };
 
@@ -32,6 +35,20 @@ function decodeText(data: Buffer): string {
       message:
         "That file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” or as an .xlsx workbook with no password.",
     });
+  }
+}
+
+function assertLinesWithinLimits(text: string): void {
+  let lineNumber = 0;
+  for (const [line] of text.matchAll(/[^\r\n]*\r?\n?/g)) {
+    lineNumber += 1;
+    if (lineNumber > MAX_ROW_NUMBER)
+      throw new RefusalError(400, TOO_MANY_ROWS_REFUSAL);
+    if (line.length > MAX_LINE_LENGTH)
+      throw new RefusalError(400, {
+        code: "line_too_long",
+        message: `Line ${lineNumber} is over the limit of ${formatCount(MAX_LINE_LENGTH, "character")}. Put each member on their own line.`,
+      });
   }
 }
 
@@ -55,8 +72,6 @@ function parseRows(
     fastMode: false,
     step: ({ data, errors }, parser) => {
       rowNumber += 1;
-      if (rowNumber > MAX_ROW_NUMBER)
-        throw new RefusalError(400, TOO_MANY_ROWS_REFUSAL);
       const row = { rowNumber, cells: data.slice(0, MAX_COLUMN_COUNT) };
       if (errors.length > 0) parsedCsv.malformedRow = row;
       if (hasValue(row)) parsedCsv.rows.push(row);
@@ -79,8 +94,9 @@ function selectDelimiter(text: string): string {
 
 /** Returns the rows that have a value. It stops once there are provably more than the import allows. */
 export function readCsv(data: Buffer): SheetRow[] {
-  const text = decodeText(data)
-    .trimEnd()
+  const decodedText = decodeText(data).trimEnd();
+  assertLinesWithinLimits(decodedText);
+  const text = decodedText
     .replace(/\r\n?/g, "\n")
     .replace(SEPARATOR_LINE_PATTERN, "");
   const { rows, malformedRow } = parseRows(

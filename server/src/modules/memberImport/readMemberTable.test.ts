@@ -232,6 +232,16 @@ test.for([
     /limit of 20,000 rows/,
   ],
   [
+    "2,000,000 empty rows",
+    `email${"\r".repeat(2_000_000)}a@example.org`,
+    /limit of 20,000 rows/,
+  ],
+  [
+    "a row of 200,000 cells",
+    `email\r\na@example.org${",".repeat(200_000)}`,
+    /Line 2 is over the limit of 100,000 characters/,
+  ],
+  [
     "an archive that is no workbook",
     zipSync({ "notes.txt": strToU8("text") }),
     /Excel workbook/,

@@ -2,7 +2,7 @@ import { MAX_IMPORT_ROW_COUNT } from "@hotcue/core/api/memberImport";
 import { formatCount } from "@hotcue/core/labels";
 import { hasValue, type Sheet } from "@hotcue/core/rules/memberImport/cells";
 import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
-import readXlsxFile, { type Row } from "read-excel-file/node";
+import readXlsxFile, { type Row } from "read-excel-file/universal";
 import { RefusalError } from "../../http/refusal.ts";
 
 const MAX_INFLATED_BYTES = 40_000_000;
@@ -61,21 +61,23 @@ export function isZipArchive(data: Buffer): boolean {
   return data.toString("latin1", 0, 4) === "PK\x03\x04";
 }
 
+/** Returns the measured entries as an uncompressed archive, which the reader gets instead of the upload. */
+function repackWithinLimits(data: Buffer): ArrayBuffer {
+  const entries = inflateXmlEntries(data);
+  const cellCount = Object.values(entries).reduce(
+    (sum, xml) => sum + countAllocatedCells(xml),
+    0,
+  );
+  if (cellCount > MAX_CELL_COUNT)
+    throw createSizeError(
+      `${formatCount(MAX_CELL_COUNT, "cell")}, counting the empty ones between values`,
+    );
+  return zipSync(entries, { level: 0 }).buffer;
+}
+
 export async function readWorkbook(data: Buffer): Promise<Sheet[]> {
   try {
-    const entries = inflateXmlEntries(data);
-    const cellCount = Object.values(entries).reduce(
-      (sum, xml) => sum + countAllocatedCells(xml),
-      0,
-    );
-    if (cellCount > MAX_CELL_COUNT)
-      throw createSizeError(
-        `${formatCount(MAX_CELL_COUNT, "cell")}, counting the empty ones between values`,
-      );
-    // The reader gets the measured entries, uncompressed, instead of the upload.
-    const sheets = await readXlsxFile(
-      Buffer.from(zipSync(entries, { level: 0 }).buffer),
-    );
+    const sheets = await readXlsxFile(repackWithinLimits(data));
     return sheets.map(({ sheet, data: rows }) => ({
       name: sheet,
       rows: rows

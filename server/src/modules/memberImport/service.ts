@@ -29,6 +29,14 @@ import {
   updateUsers,
 } from "./repository.ts";
 
+/** Bounds the memory that one statement's parameters take. */
+const ROWS_PER_STATEMENT = 1000;
+
+function* splitIntoChunks<Row>(rows: Row[]): Generator<Row[]> {
+  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT)
+    yield rows.slice(index, index + ROWS_PER_STATEMENT);
+}
+
 /** Plans `rows` against the stored users with one of `emails`; any other row is a new member. */
 async function loadPlan(
   executor: Executor,
@@ -55,8 +63,8 @@ async function saveRows(
   const plan = await loadPlan(transaction, rows, lockedEmails, venueTime);
   assertNoRefusal(400, validateImportPlan(plan));
 
-  const changedUsers = plan.plannedRows.flatMap(
-    ({ stored, result, isChanged }) =>
+  for (const chunk of splitIntoChunks(plan.plannedRows)) {
+    const changedUsers = chunk.flatMap(({ stored, result, isChanged }) =>
       stored && isChanged
         ? {
             ...result,
@@ -64,15 +72,18 @@ async function saveRows(
             description: `Changed member by import: ${describeUserChanges(stored, result)}`,
           }
         : [],
-  );
-  await updateUsers(transaction, changedUsers, adminId, venueTime.now);
+    );
+    await updateUsers(transaction, changedUsers, adminId, venueTime.now);
+  }
 
   const newRows = plan.plannedRows.filter(({ stored }) => !stored);
-  const insertedCount = await insertUsers(
-    transaction,
-    newRows.map(({ result }) => result),
-    venueTime.now,
-  );
+  let insertedCount = 0;
+  for (const chunk of splitIntoChunks(newRows))
+    insertedCount += await insertUsers(
+      transaction,
+      chunk.map(({ result }) => result),
+      venueTime.now,
+    );
   // An address that signed in for the first time since the lock is now an update.
   if (insertedCount < newRows.length)
     await saveRows(
