@@ -13,7 +13,7 @@ import { BOOKABLE_DAY_COUNT, isSlotStart } from "./bookingSlots.ts";
 import { validateEventTimes } from "./events.ts";
 import { validateActiveMembership, type Membership } from "./membership.ts";
 
-const MAX_FUTURE_BOOKING_COUNT = 3;
+export const MAX_FUTURE_BOOKING_COUNT = 3;
 
 /** `bookingInputSchema` enforces the limits of `durationMinutes`. */
 type BookingRequest = Pick<BookingInput, "startsAt" | "durationMinutes">;

@@ -16,8 +16,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     application_name: "hotcue",
     max: 10,
     keepAlive: true,
-    // The default of 4 models a rotating disk, and makes the planner read every ticket to find those of one event.
-    options: "-c random_page_cost=1.1",
+    // The default page cost of 4 models a rotating disk, and makes the planner read every ticket to find one event's.
+    // JIT compilation takes longer than any of our queries.
+    options: "-c random_page_cost=1.1 -c jit=off",
     connectionTimeoutMillis: 8_000,
     // Frees a connection whose peer vanished without closing it, as in a database failover.
     query_timeout: 30_000,

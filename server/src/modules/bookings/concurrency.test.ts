@@ -224,6 +224,31 @@ test("a request that waits for its user holds no studio lock, and sees a suspens
   expect(await countConfirmed(server)).toBe(0);
 });
 
+test.for([
+  [2, "confirmed"],
+  [3, "booking_limit_reached"],
+])(
+  "a request that waits for its user sees a renewal and %i new bookings",
+  async ([bookingCount, expectedOutcome], { server }) => {
+    const member = await createTestMember(server);
+    const studio = await createTestStudio(server);
+
+    const response = await runBehindLock(server, {
+      acquireLocks: (transaction) =>
+        updateUserRow(transaction, member.id, { expiresAt: "2030-01-01" }),
+      startRequests: () => requestBooking(server, member, studio, START),
+      blockedCount: 1,
+      whileBlocked: () =>
+        runConcurrently(bookingCount, (index) =>
+          insertBooking(server, member, studio, `2027-03-2${index} 18:00`),
+        ),
+    });
+
+    expect(countOutcomes([response])).toEqual({ [expectedOutcome]: 1 });
+    expect(await countConfirmed(server)).toBe(3);
+  },
+);
+
 test("a change that waits for its studio sees a cancellation", async ({
   server,
 }) => {

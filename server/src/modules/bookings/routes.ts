@@ -24,7 +24,7 @@ export function registerBookingRoutes(
     app,
     bookingEndpoints.create,
     ({ user, body, idempotencyKey }) =>
-      createBooking(context, user.id, body, idempotencyKey),
+      createBooking(context, user, body, idempotencyKey),
   );
   registerEndpoint(app, bookingEndpoints.update, ({ user, params, body }) =>
     body.state === "cancelled"

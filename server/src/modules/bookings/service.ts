@@ -16,6 +16,7 @@ import {
   getBookingState,
   validateBookingEditable,
 } from "@hotcue/core/rules/bookingState";
+import type { Membership } from "@hotcue/core/rules/membership";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { getVenueTime, type AppContext } from "../../context.ts";
@@ -35,11 +36,14 @@ import {
   moveBooking,
   selectUserBookings,
 } from "./repository.ts";
-import {
-  insertTentativeBooking,
-  lockUserAndStudio,
-  selectUsage,
-} from "./usageRepository.ts";
+import { insertBookingIfFree, selectUsage } from "./usageRepository.ts";
+
+const NO_USAGE = {
+  studioName: "",
+  takenRanges: [],
+  closures: [],
+  futureBookingCount: 0,
+};
 
 export function applyBookingState(
   booking: Booking,
@@ -68,52 +72,58 @@ export async function listUserBookings(
   return mapPage(page, (booking) => applyBookingState(booking, venueTime));
 }
 
-export function createBooking(
+export async function createBooking(
   context: AppContext,
-  userId: string,
+  user: Membership & { id: string },
   request: BookingInput,
   idempotencyKey: string | null,
 ): Promise<Booking> {
-  const { studioId } = request;
+  const { database } = context;
+  const venueTime = getVenueTime(context);
   const booking = {
     id: randomUUID(),
-    userId,
-    studioId,
+    userId: user.id,
+    studioId: request.studioId,
+    idempotencyKey,
     ...getBookingPeriod(request),
   };
-  return runInTransaction(context.database, async (transaction) => {
-    const { studioName, ...user } = requireRecord(
-      await lockUserAndStudio(transaction, userId, studioId),
-      "studio",
-    );
-    const venueTime = getVenueTime(context);
-    const { originalBookingId, ...usage } = await insertTentativeBooking(
-      transaction,
+  // Not thrown yet: a repeated request gets its first result, even after the booking has started.
+  const isRefused =
+    validateBookingRequest(request, { user, ...NO_USAGE }, venueTime) !== null;
+  const facts = requireRecord(
+    await insertBookingIfFree(
+      database,
       booking,
-      idempotencyKey,
+      isRefused ? null : user,
       venueTime.now,
-    );
-    if (originalBookingId !== null) {
-      const originalBooking = await findBooking(transaction, originalBookingId);
-      return applyBookingState(
-        requireRecord(originalBooking, "booking"),
-        venueTime,
-      );
-    }
-    assertBookable(
-      validateBookingRequest(
-        request,
-        { ...usage, user, studioName },
-        venueTime,
-      ),
-    );
+    ),
+    "studio",
+  );
+  if (facts.isInserted)
     return {
-      ...booking,
-      studioName,
+      studioName: facts.studioName,
       state: "confirmed",
       cancellationReason: null,
+      ...booking,
     };
-  });
+  if (facts.originalBookingId !== null) {
+    const originalBooking = await findBooking(
+      database,
+      facts.originalBookingId,
+    );
+    return applyBookingState(
+      requireRecord(originalBooking, "booking"),
+      venueTime,
+    );
+  }
+  assertBookable(validateBookingRequest(request, facts, venueTime));
+  // The membership changed after `user` was read, and the new one allows the booking.
+  return createBooking(
+    context,
+    { id: user.id, ...facts.user },
+    request,
+    idempotencyKey,
+  );
 }
 
 export function changeBooking(

@@ -1,74 +1,39 @@
 import type { StudioPeriod } from "@hotcue/core/api/studioClosures";
-import type { BookingUsage } from "@hotcue/core/rules/bookings";
-import type { Membership } from "@hotcue/core/rules/membership";
-import { and, eq, isNull, sql } from "drizzle-orm";
 import {
-  definePreparedQuery,
+  MAX_FUTURE_BOOKING_COUNT,
+  type BookingUsage,
+} from "@hotcue/core/rules/bookings";
+import type { Membership } from "@hotcue/core/rules/membership";
+import {
   getOnlyRow,
+  type Executor,
   type Transaction,
 } from "../../db/database.ts";
-import { studios } from "../../db/schema/bookings.ts";
-import { users } from "../../db/schema/users.ts";
 
 type RequestedBooking = StudioPeriod & { id: string; userId: string };
 
-const getLockQuery = definePreparedQuery((executor) =>
-  executor
-    .select({
-      status: users.status,
-      expiresAt: users.expiresAt,
-      studioName: studios.name,
-    })
-    .from(users)
-    .innerJoin(studios, eq(studios.id, sql.placeholder("studioId")))
-    .where(
-      and(
-        eq(users.id, sql.placeholder("userId")),
-        isNull(users.deletedAt),
-        isNull(studios.archivedAt),
-      ),
-    )
-    // PostgreSQL locks the rows in the order of `of`.
-    .for("no key update", { of: [users, studios] })
-    .prepare("lock_user_and_studio"),
-);
-
-/** Locks the user, then the studio. Read the usage in a later statement: this one's snapshot predates the locks. */
-export async function lockUserAndStudio(
-  transaction: Transaction,
-  userId: string,
-  studioId: string,
-): Promise<(Membership & { studioName: string }) | undefined> {
-  const [row] = await getLockQuery(transaction).execute({ userId, studioId });
-  return row;
-}
-
-const USAGE_SQL = `
-  select
-    (select coalesce(json_agg(json_build_object(
-        'startMs', date_part('epoch', starts_at) * 1000, 'endMs', date_part('epoch', ends_at) * 1000)), '[]')
-      from bookings
-      where studio_id = $3 and state = 'confirmed' and tstzrange(starts_at, ends_at) && tstzrange($4, $5) and id <> $1
-    ) as "takenRanges",
-    (select coalesce(json_agg(json_build_object('startsAt', starts_at, 'endsAt', ends_at, 'reason', reason)), '[]')
-      from studio_closures
-      where studio_id = $3 and ends_at > $4 and starts_at < $5
-    ) as closures,
-    (select count(*)::int
-      from bookings
-      where user_id = $2 and ends_at > $6 and starts_at >= $6 and state <> 'cancelled' and id <> $1
-    ) as "futureBookingCount"`;
-
+// A migration defines `select_booking_usage`. Its arguments come from `locked`, so it runs after both locks.
 const INSERT_SQL = `
-  with usage as (
-    ${USAGE_SQL},
-    (select id from bookings where user_id = $2 and idempotency_key = $7) as "originalBookingId"
+  with locked as (
+    select users.id as user_id, status, expires_at, studios.id as studio_id, studios.name
+    from users, studios
+    where users.id = $2 and deleted_at is null and studios.id = $3 and archived_at is null
+    for no key update of users, studios
+  ), facts as (
+    select status, expires_at, name, usage.*
+    from locked, select_booking_usage($1, user_id, studio_id, tstzrange($4, $5), $6, $7) as usage
   ), inserted as (
     insert into bookings (id, user_id, studio_id, starts_at, ends_at, idempotency_key)
-    select $1, $2, $3, $4, $5, $7 from usage
-    where "originalBookingId" is null and json_array_length("takenRanges") = 0
+    select $1, $2, $3, $4, $5, $7 from facts
+    where status = $8 and expires_at is not distinct from $9 and "originalBookingId" is null
+      and json_array_length("takenRanges") = 0 and json_array_length(closures) = 0
+      and "futureBookingCount" < ${MAX_FUTURE_BOOKING_COUNT}
+    returning id
   )
-  select * from usage`;
+  select exists (select from inserted) as "isInserted", name as "studioName",
+    json_build_object('status', status, 'expiresAt', expires_at) as "user",
+    "takenRanges", closures, "futureBookingCount", "originalBookingId"
+  from facts`;
 
 function listUsageParameters(
   { id, userId, studioId, startsAt, endsAt }: RequestedBooking,
@@ -83,33 +48,41 @@ export async function selectUsage(
   booking: RequestedBooking,
   now: Date,
 ): Promise<BookingUsage> {
-  const { rows } = await transaction.$client.query<BookingUsage>({
-    name: "select_booking_usage",
-    text: USAGE_SQL,
-    values: listUsageParameters(booking, now),
-  });
+  const { rows } = await transaction.$client.query<BookingUsage>(
+    "select * from select_booking_usage($1, $2, $3, tstzrange($4, $5), $6, null)",
+    listUsageParameters(booking, now),
+  );
   return getOnlyRow(rows);
 }
 
 type InsertResult = BookingUsage & {
+  isInserted: boolean;
+  user: Membership;
+  studioName: string;
   /** The booking that an earlier request with the same `idempotencyKey` created. */
   originalBookingId: string | null;
 };
 
 /**
- * Like `selectUsage`, and in the same round trip inserts `booking` unless that would violate a constraint.
- * The caller must validate the returned usage and roll back on a refusal.
+ * Locks the user, then the studio, and inserts `booking` if the user still has `validatedMembership` and the usage
+ * leaves room. It is one statement, so no lock is held across a round trip. Returns the facts as read under the
+ * locks, or undefined for an unknown studio. A null `validatedMembership` only reads them.
  */
-export async function insertTentativeBooking(
-  transaction: Transaction,
-  booking: RequestedBooking,
-  idempotencyKey: string | null,
+export async function insertBookingIfFree(
+  executor: Executor,
+  booking: RequestedBooking & { idempotencyKey: string | null },
+  validatedMembership: Membership | null,
   now: Date,
-): Promise<InsertResult> {
-  const { rows } = await transaction.$client.query<InsertResult>({
-    name: "insert_tentative_booking",
+): Promise<InsertResult | undefined> {
+  const { rows } = await executor.$client.query<InsertResult>({
+    name: "insert_booking_if_free",
     text: INSERT_SQL,
-    values: [...listUsageParameters(booking, now), idempotencyKey],
+    values: [
+      ...listUsageParameters(booking, now),
+      booking.idempotencyKey,
+      validatedMembership?.status,
+      validatedMembership?.expiresAt,
+    ],
   });
-  return getOnlyRow(rows);
+  return rows[0];
 }

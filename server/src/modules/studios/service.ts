@@ -46,7 +46,7 @@ export async function getAvailability(
     endMs: endMs + MAX_DURATION_MINUTES * MINUTE_MS,
   });
   const { takenSlotRanges, closures } = requireRecord(
-    await findOccupancy(context.database, studioId, period),
+    await findOccupancy(context.database, { studioId, ...period }),
     "studio",
   );
   return {
