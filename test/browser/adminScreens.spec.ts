@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { createTestAdmin } from "../support/factories.ts";
 import { expectAccessible } from "./support/accessibility.ts";
 import { getButton } from "./support/actions.ts";
 import { test } from "./support/browserTest.ts";
