@@ -98,7 +98,6 @@ export default function AdminResourcePage<
 
         empty={empty}
       />
-
       {editor && (
         <ResourceFormModal
           {...formProps}

@@ -135,7 +135,6 @@ export default function OrdersTable({
 
         empty={empty}
       />
-
       {orderToRefund && (
         <RefundDialog
           order={orderToRefund}

@@ -5,15 +5,16 @@ import AppText from "@/src/components/AppText";
 import Icon from "@/src/components/Icon";
 import IconButton from "@/src/components/IconButton";
 import Logo from "@/src/components/Logo";
+import BackButton from "@/src/components/Screen/BackButton";
 import Touchable from "@/src/components/Touchable";
 import { colors } from "@/src/constants/colors";
 import { MIN_TARGET_SIZE, radii, spacing } from "@/src/constants/layout";
-import { useAppNavigation, useScreenPlacement } from "@/src/lib/ui/navigation";
 import { useProfile } from "@/src/lib/resources/profile";
+import { useAppNavigation, useScreenPlacement } from "@/src/lib/ui/navigation";
 
 export default function HeaderBar(): ReactElement {
   const navigation = useNavigation();
-  const { openScreen, goBack } = useAppNavigation();
+  const { openScreen } = useAppNavigation();
   const placement = useScreenPlacement();
   const { displayName } = useProfile().user;
 
@@ -28,13 +29,7 @@ export default function HeaderBar(): ReactElement {
           onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
         />
       ) : (
-        <IconButton
-          icon="arrow-left"
-          label="Go back"
-          color="purple"
-          size={24}
-          onPress={goBack}
-        />
+        <BackButton />
       )}
       <Logo />
       <Touchable

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import AppText from "@/src/components/AppText";
 import ButtonRow from "@/src/components/ButtonRow";
-import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
+import BackButton from "@/src/components/Screen/BackButton";
 import { CONTROL_HEIGHT } from "@/src/constants/layout";
-import { useAppNavigation, useScreenPlacement } from "@/src/lib/ui/navigation";
+import { useScreenPlacement } from "@/src/lib/ui/navigation";
 import { useLayout } from "@/src/lib/ui/useLayout";
 
 type Props = {
@@ -19,7 +19,6 @@ export default function TitleRow({
   action,
   secondaryActions,
 }: Props): ReactElement | null {
-  const { goBack } = useAppNavigation();
   const { hasPermanentDrawer, isCompact } = useLayout();
   // The permanent drawer replaces the header bar, which otherwise holds the back button.
   const hasBackButton = useScreenPlacement() === "hidden" && hasPermanentDrawer;
@@ -28,15 +27,7 @@ export default function TitleRow({
     <>
       <Row isWrapping>
         <Row style={[styles.heading, hasPermanentDrawer && styles.tall]}>
-          {hasBackButton && (
-            <IconButton
-              icon="arrow-left"
-              label="Go back"
-              color="purple"
-              size={24}
-              onPress={goBack}
-            />
-          )}
+          {hasBackButton && <BackButton />}
           {title ? (
             <AppText
               variant={hasPermanentDrawer ? "hero" : "pageTitle"}

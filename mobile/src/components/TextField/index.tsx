@@ -5,17 +5,13 @@ import LabelledInput from "@/src/components/LabelledInput";
 import { useField, type FieldProps } from "@/src/lib/forms/useField";
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> &
-  TextInputProps & {
-    /** Stores null instead of empty text. */
-    isNullable?: boolean;
-  };
+  TextInputProps;
 
 export default function TextField<Values extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
-  isNullable = false,
   ...inputProps
 }: Props<Values, Output>): ReactElement {
   const { value, setValue, markTouched, registerInput, frame } = useField<
@@ -33,7 +29,7 @@ export default function TextField<Values extends FieldValues, Output>({
       {...frame}
       ref={registerInput}
       value={value ?? ""}
-      onChangeText={(text) => setValue(isNullable && text === "" ? null : text)}
+      onChangeText={setValue}
       onBlur={markTouched}
     />
   );

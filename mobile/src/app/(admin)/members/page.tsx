@@ -97,7 +97,6 @@ export default function AdminMembersPage(): ReactElement {
         }
         onSearch={setSearch}
       />
-
       <DataTable
         label="Members"
         source={source}
@@ -123,7 +122,6 @@ export default function AdminMembersPage(): ReactElement {
           />
         }
       />
-
       <MemberDialog state={dialogState} onChange={setDialogState} />
       {isImportOpen && <ImportDialog onClose={() => setIsImportOpen(false)} />}
     </Screen>

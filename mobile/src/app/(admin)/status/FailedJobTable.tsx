@@ -73,7 +73,6 @@ export default function FailedJobTable({
 
         empty={<EmptyState icon="check-circle" title="All cleared" />}
       />
-
       {jobToDismiss && (
         <ConfirmDialog
           title="Dismiss this job?"

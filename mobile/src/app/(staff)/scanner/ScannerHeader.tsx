@@ -5,8 +5,8 @@ import AppText from "@/src/components/AppText";
 import IconButton from "@/src/components/IconButton";
 import Row from "@/src/components/Row";
 import { MIN_TARGET_SIZE, spacing } from "@/src/constants/layout";
-import { useAppNavigation } from "@/src/lib/ui/navigation";
 import { summarizeArrivals } from "@/src/lib/scanner/scanText";
+import { useAppNavigation } from "@/src/lib/ui/navigation";
 
 type Props = {
   arrivals: Arrivals | undefined;
@@ -35,7 +35,6 @@ export default function ScannerHeader({
         size={24}
         onPress={isLookUpOpen ? onToggleLookUp : goBack}
       />
-
       <View style={styles.summary}>
         <AppText
           role="heading"
