@@ -29,11 +29,14 @@ export function defineBatchedQuery<Input, Result>(
   return async (executor, input) => getLoader(executor).load(input);
 }
 
-/** Matches the rows whose `keyColumn` is one of the `keys` that `defineBatchedLookup` passes. */
-export function buildLookupCondition(keyColumn: PgColumn): SQL {
+/** Matches the rows whose `keyColumn` is an element of the array parameter `placeholderName`. */
+export function buildLookupCondition(
+  keyColumn: PgColumn,
+  placeholderName: string = "keys",
+): SQL {
   const arrayType = sql.raw(`${keyColumn.getSQLType()}[]`);
   // The subquery hides the array's length from the planner, which would otherwise plan each execution anew.
-  return sql`${keyColumn} = any((select ${sql.placeholder("keys")}::${arrayType})::${arrayType})`;
+  return sql`${keyColumn} = any((select ${sql.placeholder(placeholderName)}::${arrayType})::${arrayType})`;
 }
 
 /** Batches the reads of a prepared query that filters with `buildLookupCondition` and selects that unique column as `key`. */

@@ -1,4 +1,5 @@
 import { and, eq, isNull, or, sql } from "drizzle-orm";
+import { buildLookupCondition, defineBatchedQuery } from "../../db/batching.ts";
 import {
   definePreparedQuery,
   getOnlyRow,
@@ -23,9 +24,9 @@ const getCheckoutStateQuery = definePreparedQuery((executor) =>
     .leftJoin(
       orders,
       and(
-        eq(orders.userId, sql.placeholder("userId")),
+        buildLookupCondition(orders.userId, "userIds"),
         or(
-          eq(orders.idempotencyKey, sql.placeholder("idempotencyKey")),
+          buildLookupCondition(orders.idempotencyKey, "idempotencyKeys"),
           and(
             eq(orders.eventId, events.id),
             sql`(${orders.state} = 'pending' or ${orders.amountCents} = 0)`,
@@ -34,28 +35,31 @@ const getCheckoutStateQuery = definePreparedQuery((executor) =>
       ),
     )
     .where(
-      and(eq(events.id, sql.placeholder("eventId")), isNull(events.archivedAt)),
+      and(
+        buildLookupCondition(events.id, "eventIds"),
+        isNull(events.archivedAt),
+      ),
     )
     .prepare("load_checkout_state"),
 );
 
-/** Reads the event and the buyer's relevant orders in one statement; undefined for an unknown event. */
-export async function loadCheckoutState(
-  executor: Executor,
-  {
-    userId,
-    eventId,
-    idempotencyKey,
-  }: Pick<OrderRow, "userId" | "eventId" | "idempotencyKey">,
-): Promise<CheckoutState | undefined> {
-  const rows = await getCheckoutStateQuery(executor).execute({
-    userId,
-    eventId,
-    idempotencyKey,
-  });
-  const buyerOrders = rows.flatMap(({ order }) => order ?? []);
-  const freeOrders = buyerOrders.filter(
-    (order) => order.state === "paid" && !order.isComplimentary,
+type CheckoutKey = Pick<OrderRow, "userId" | "eventId" | "idempotencyKey">;
+
+/** `batchRows` also holds the events and orders of other requests. */
+function extractCheckoutState(
+  batchRows: { event: EventRow; order: OrderRow | null }[],
+  { userId, eventId, idempotencyKey }: CheckoutKey,
+): CheckoutState | undefined {
+  const rows = batchRows.filter(({ event }) => event.id === eventId);
+  const buyerOrders = rows.flatMap(({ order }) =>
+    order?.userId === userId ? order : [],
+  );
+  const eventOrders = buyerOrders.filter((order) => order.eventId === eventId);
+  const freeOrders = eventOrders.filter(
+    (order) =>
+      order.state === "paid" &&
+      order.amountCents === 0 &&
+      !order.isComplimentary,
   );
   return (
     rows[0] && {
@@ -66,7 +70,7 @@ export async function loadCheckoutState(
             idempotencyKey !== null && order.idempotencyKey === idempotencyKey,
         ) ?? null,
       pendingOrder:
-        buyerOrders.find((order) => order.state === "pending") ?? null,
+        eventOrders.find((order) => order.state === "pending") ?? null,
       freeTicketCount: freeOrders.reduce(
         (ticketCount, order) => ticketCount + order.quantity,
         0,
@@ -74,6 +78,19 @@ export async function loadCheckoutState(
     }
   );
 }
+
+/** Reads the event and the buyer's relevant orders in one statement; undefined for an unknown event. */
+export const loadCheckoutState = defineBatchedQuery<
+  CheckoutKey,
+  CheckoutState | undefined
+>(async (executor, keys) => {
+  const rows = await getCheckoutStateQuery(executor).execute({
+    userIds: keys.map((key) => key.userId),
+    eventIds: keys.map((key) => key.eventId),
+    idempotencyKeys: keys.map((key) => key.idempotencyKey),
+  });
+  return keys.map((key) => extractCheckoutState(rows, key));
+});
 
 const getStoreCheckoutUrlQuery = definePreparedQuery((executor) =>
   executor
