@@ -1,10 +1,10 @@
-import type { ScanVerdict } from "@hotcue/core/api/scan";
+import type { ScanDecision } from "@hotcue/core/api/scan";
 import type { VenueTime } from "@hotcue/core/model";
 import {
   evaluateGuestPassScan,
   evaluateMemberScan,
   evaluateTicketScan,
-  INVALID_CODE_VERDICT,
+  INVALID_CODE_DECISION,
 } from "@hotcue/core/rules/scan";
 import { MINUTE_MS, SECOND_MS } from "@hotcue/core/time/units";
 import { shiftInstant } from "@hotcue/core/time/venueTime";
@@ -19,7 +19,7 @@ import type { Visit } from "./visits.ts";
 type ScanLogValues = typeof scanLogs.$inferInsert;
 type Scan = Partial<ScanLogValues> & {
   at: string;
-  evaluateScan: (venueTime: VenueTime) => ScanVerdict;
+  evaluateScan: (venueTime: VenueTime) => ScanDecision;
 };
 
 /** One used ticket in this many has each variation. */
@@ -65,7 +65,7 @@ async function listTicketScans({ transaction }: SeedContext): Promise<Scan[]> {
     if (index % TICKET_INTERVALS.invalid === 4)
       scans.push({
         at: shiftInstant(usedAt, 30 * SECOND_MS),
-        evaluateScan: () => INVALID_CODE_VERDICT,
+        evaluateScan: () => INVALID_CODE_DECISION,
       });
     return scans;
   });
@@ -110,14 +110,14 @@ export async function buildScanLogs(
     ...visits.filter((visit) => visit.isDoorStaffed).map(createCardScan),
   ];
   return scans.map(({ evaluateScan, ...scan }) => {
-    const { color, ...verdict } = evaluateScan({
+    const { color, ...decision } = evaluateScan({
       ...context,
       now: new Date(scan.at),
     });
     return {
       staffId: venue.users.staff.id,
       ...scan,
-      ...verdict,
+      ...decision,
       isWarning: color === "amber",
     };
   });

@@ -6,7 +6,7 @@ import {
   scanDetailsSchema,
   scanEventSchema,
   scanResponseSchema,
-  scanVerdictSchema,
+  scanDecisionSchema,
 } from "./scan.ts";
 
 const checkInInputSchema = z.object({
@@ -34,7 +34,7 @@ const lookUpEntrySchema = scanDetailsSchema.extend({
   email: z.string().nullable(),
   ticketCounts: ticketCountsSchema.optional(),
   /** The result that a check-in would have now. */
-  verdict: scanVerdictSchema,
+  decision: scanDecisionSchema,
 });
 export type LookUpEntry = z.output<typeof lookUpEntrySchema>;
 

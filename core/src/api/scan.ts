@@ -4,7 +4,7 @@ import type { EndpointGroup } from "./endpoint.ts";
 import { idParamsSchema } from "./fields.ts";
 import { createPageSchema, pageQuerySchema } from "./paging.ts";
 
-export const scanVerdictSchema = z.object({
+export const scanDecisionSchema = z.object({
   result: z.enum(SCAN_RESULTS),
   /** Amber is a refusal that the holder or staff can resolve: an old code or an early arrival. */
   color: z.enum(["green", "amber", "red"]),
@@ -13,8 +13,8 @@ export const scanVerdictSchema = z.object({
   /** Set for "already_used". */
   firstUsedAt: z.string().nullable(),
 });
-export type ScanVerdict = z.output<typeof scanVerdictSchema>;
-export type ScanColor = ScanVerdict["color"];
+export type ScanDecision = z.output<typeof scanDecisionSchema>;
+export type ScanColor = ScanDecision["color"];
 
 export const scanEventSchema = z.object({
   title: z.string(),
@@ -39,7 +39,7 @@ export const scanDetailsSchema = z.object({
 });
 export type ScanDetails = z.output<typeof scanDetailsSchema>;
 
-const scanRecordSchema = scanVerdictSchema.extend({
+const scanRecordSchema = scanDecisionSchema.extend({
   /** The id of the log entry. */
   id: z.string(),
   /** Null when the code has no Hotcue format. */

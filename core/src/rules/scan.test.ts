@@ -90,7 +90,7 @@ test.for([
   },
 );
 
-test("an override admits an early ticket and changes no other verdict", () => {
+test("an override admits an early ticket and changes no other decision", () => {
   const ticketArbitrary = fc.record({
     state: fc.constantFrom(...TICKET_STATES),
     usedAt: fc.constantFrom(null, null, USED_AT),
@@ -108,21 +108,21 @@ test("an override admits an early ticket and changes no other verdict", () => {
       }),
       (ticket, verification, now) => {
         const venueTime = { now, timeZone: TIME_ZONE };
-        const verdict = evaluateTicketScan(ticket, verification, venueTime);
-        const overrideVerdict = evaluateTicketScan(
+        const decision = evaluateTicketScan(ticket, verification, venueTime);
+        const overrideDecision = evaluateTicketScan(
           ticket,
           verification,
           venueTime,
           { isOverride: true },
         );
 
-        expect(overrideVerdict).toMatchObject(
-          isEarlyTicket({ kind: "ticket", ...verdict })
+        expect(overrideDecision).toMatchObject(
+          isEarlyTicket({ kind: "ticket", ...decision })
             ? { result: "ok" }
-            : verdict,
+            : decision,
         );
-        expect(verdict.color === "green").toBe(verdict.result === "ok");
-        if (overrideVerdict.result !== "ok") return;
+        expect(decision.color === "green").toBe(decision.result === "ok");
+        if (overrideDecision.result !== "ok") return;
         expect([verification, ticket.state, ticket.usedAt]).toEqual([
           "valid",
           "valid",

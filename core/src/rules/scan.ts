@@ -1,4 +1,4 @@
-import type { ScanRecord, ScanVerdict } from "../api/scan.ts";
+import type { ScanRecord, ScanDecision } from "../api/scan.ts";
 import { SCAN_RESULT_LABELS } from "../labels.ts";
 import type {
   GuestPassState,
@@ -24,37 +24,37 @@ import type { CodeVerification } from "./qrCode.ts";
 export const ADMISSION_LEAD_MS = 3 * HOUR_MS;
 const OVERRIDE_TIMEOUT_MS = 10 * MINUTE_MS;
 
-function createVerdict(result: ScanResult, reason: string): ScanVerdict {
+function createDecision(result: ScanResult, reason: string): ScanDecision {
   const color = result === "ok" ? "green" : "red";
   return { result, color, reason, firstUsedAt: null };
 }
 
-function createWarning(result: ScanResult, reason: string): ScanVerdict {
-  return { ...createVerdict(result, reason), color: "amber" };
+function createWarning(result: ScanResult, reason: string): ScanDecision {
+  return { ...createDecision(result, reason), color: "amber" };
 }
 
-function createReuseVerdict(
+function createReuseDecision(
   reasonPrefix: string,
   firstUsedAt: string | null,
   venueTime: VenueTime,
-): ScanVerdict {
+): ScanDecision {
   const reason = firstUsedAt
     ? `${reasonPrefix} ${formatInstantPhrase(firstUsedAt, venueTime)}`
     : reasonPrefix;
-  return { ...createVerdict("already_used", reason), firstUsedAt };
+  return { ...createDecision("already_used", reason), firstUsedAt };
 }
 
-export const INVALID_CODE_VERDICT = createVerdict(
+export const INVALID_CODE_DECISION = createDecision(
   "invalid",
   "This code matches no card, guest pass or ticket",
 );
-const OLD_CODE_VERDICT = createWarning("expired", "Ask for the live code");
+const OLD_CODE_DECISION = createWarning("expired", "Ask for the live code");
 
-const MEMBER_VERDICTS: Record<UserStatus, ScanVerdict> = {
-  active: createVerdict("ok", "Membership is active"),
-  pending: createVerdict("not_allowed", "No membership yet"),
-  suspended: createVerdict("not_allowed", "Membership is suspended"),
-  expired: createVerdict("not_allowed", "Membership has expired"),
+const MEMBER_DECISIONS: Record<UserStatus, ScanDecision> = {
+  active: createDecision("ok", "Membership is active"),
+  pending: createDecision("not_allowed", "No membership yet"),
+  suspended: createDecision("not_allowed", "Membership is suspended"),
+  expired: createDecision("not_allowed", "Membership has expired"),
 };
 
 /** A check-in without a code passes "valid" as `verification`. */
@@ -62,10 +62,10 @@ export function evaluateMemberScan(
   member: Membership,
   verification: CodeVerification,
   venueTime: VenueTime,
-): ScanVerdict {
-  if (verification === "invalid_signature") return INVALID_CODE_VERDICT;
-  if (verification === "outside_window") return OLD_CODE_VERDICT;
-  return MEMBER_VERDICTS[getMembershipStatus(member, venueTime)];
+): ScanDecision {
+  if (verification === "invalid_signature") return INVALID_CODE_DECISION;
+  if (verification === "outside_window") return OLD_CODE_DECISION;
+  return MEMBER_DECISIONS[getMembershipStatus(member, venueTime)];
 }
 
 export function evaluateGuestPassScan(
@@ -75,24 +75,24 @@ export function evaluateGuestPassScan(
     checkedInAt: string | null;
   },
   venueTime: VenueTime,
-): ScanVerdict {
+): ScanDecision {
   switch (getGuestPassState(pass, venueTime)) {
     case "checked_in":
-      return createReuseVerdict(
+      return createReuseDecision(
         "Guest already checked in",
         pass.checkedInAt,
         venueTime,
       );
     case "revoked":
-      return createVerdict("not_allowed", "This pass was revoked");
+      return createDecision("not_allowed", "This pass was revoked");
     case "expired":
-      return createVerdict(
+      return createDecision(
         "expired",
         `This pass was for ${formatDate(pass.visitDate)}`,
       );
     case "active":
       return pass.visitDate === getToday(venueTime)
-        ? createVerdict("ok", "Pass is valid today")
+        ? createDecision("ok", "Pass is valid today")
         : createWarning(
             "not_allowed",
             `This pass is for ${formatDate(pass.visitDate)}`,
@@ -111,20 +111,20 @@ function evaluateAdmissionTime(
   event: ScannedTicket["event"],
   isOverride: boolean,
   { now, timeZone }: VenueTime,
-): ScanVerdict {
+): ScanDecision {
   function describeInstant(instant: string): string {
     return `on ${formatDate(getCalendarDate(instant, timeZone))} at ${getWallClockTime(instant, timeZone)}`;
   }
   if (hasEventEnded(event, now))
-    return createVerdict(
+    return createDecision(
       "expired",
       `${event.title} ended ${describeInstant(event.endsAt)}`,
     );
   if (now.getTime() >= Date.parse(event.startsAt) - ADMISSION_LEAD_MS)
-    return createVerdict("ok", "Ticket is valid");
+    return createDecision("ok", "Ticket is valid");
   const eventPhrase = `for ${event.title} ${describeInstant(event.startsAt)}`;
   return isOverride
-    ? createVerdict("ok", `Used early, ${eventPhrase}`)
+    ? createDecision("ok", `Used early, ${eventPhrase}`)
     : createWarning("not_allowed", `This ticket is ${eventPhrase}`);
 }
 
@@ -134,18 +134,18 @@ export function evaluateTicketScan(
   verification: CodeVerification,
   venueTime: VenueTime,
   { isOverride = false }: { isOverride?: boolean } = {},
-): ScanVerdict {
-  if (verification === "invalid_signature") return INVALID_CODE_VERDICT;
+): ScanDecision {
+  if (verification === "invalid_signature") return INVALID_CODE_DECISION;
   // A ticket that is refunded after its use keeps `usedAt`.
   if (ticket.state === "used" || ticket.usedAt !== null)
-    return createReuseVerdict("First used", ticket.usedAt, venueTime);
+    return createReuseDecision("First used", ticket.usedAt, venueTime);
   if (ticket.event.cancelledAt !== null)
-    return createVerdict("not_allowed", "This event was cancelled");
+    return createDecision("not_allowed", "This event was cancelled");
   if (ticket.state === "refunded")
-    return createVerdict("not_allowed", "This ticket was refunded");
-  if (verification === "outside_window") return OLD_CODE_VERDICT;
+    return createDecision("not_allowed", "This ticket was refunded");
+  if (verification === "outside_window") return OLD_CODE_DECISION;
   if (ticket.owner.status === "suspended")
-    return createVerdict("not_allowed", "The ticket holder is suspended");
+    return createDecision("not_allowed", "The ticket holder is suspended");
   return evaluateAdmissionTime(ticket.event, isOverride, venueTime);
 }
 
@@ -177,7 +177,7 @@ export function validateOverride(
 export function getScanLabel({
   result,
   color,
-}: Pick<ScanVerdict, "result" | "color">): string {
+}: Pick<ScanDecision, "result" | "color">): string {
   if (color !== "amber") return SCAN_RESULT_LABELS[result];
   return result === "expired" ? "Old code" : "Too early";
 }

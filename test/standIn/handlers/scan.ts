@@ -5,7 +5,7 @@ import {
   evaluateGuestPassScan,
   evaluateMemberScan,
   evaluateTicketScan,
-  INVALID_CODE_VERDICT,
+  INVALID_CODE_DECISION,
   validateOverride,
 } from "@hotcue/core/rules/scan";
 import { bookings, studios } from "@hotcue/server/db/schema/bookings";
@@ -85,17 +85,17 @@ async function insertScan(request, code, method) {
       SUBJECT_TABLES[code.kind],
       code.id ? { id: code.id } : { code: code.passCode },
     );
-  const verdict = subject
+  const decision = subject
     ? await evaluateSubject(request, code, subject, method)
-    : INVALID_CODE_VERDICT;
-  const subjectIds = verdict.result !== "invalid" && {
+    : INVALID_CODE_DECISION;
+  const subjectIds = decision.result !== "invalid" && {
     subjectId: subject.id,
     userId: subject.ownerId ?? subject.hostId ?? subject.id,
   };
   const log = createScanLog(
     { staffId: user.id, method, idempotencyKey, venueTime },
     { kind: code?.kind, ...subjectIds },
-    verdict,
+    decision,
   );
   if (log.result === "ok" && log.kind === "ticket")
     Object.assign(subject, { state: "used", usedAt: log.at });

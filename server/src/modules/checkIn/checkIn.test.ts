@@ -85,7 +85,7 @@ test("each check-in uses one of the holder's tickets", async ({ server }) => {
   ]) {
     const { items } = await lookUp(server, staff, "kit");
     expect(items).toMatchObject([
-      { ticketCounts: { validCount, totalCount: 2 }, verdict: { result } },
+      { ticketCounts: { validCount, totalCount: 2 }, decision: { result } },
     ]);
     expect(await checkIn(server, staff, items[0])).toMatchObject({
       result,
@@ -107,7 +107,7 @@ test.for([
     const { items } = await lookUp(server, staff, "maya");
 
     for (const entry of items)
-      expect(await checkIn(server, staff, entry)).toMatchObject(entry.verdict);
+      expect(await checkIn(server, staff, entry)).toMatchObject(entry.decision);
 
     const { body } = await server.sendRequest(staff, "GET /scan/recent");
     expect(body.items).toMatchObject(

@@ -48,7 +48,7 @@ function createTicketEntry(
     email: holding.owner.email,
     event: holding.event,
     ticketCounts: holding.ticketCounts,
-    verdict: evaluateTicketScan(holding, "valid", venueTime),
+    decision: evaluateTicketScan(holding, "valid", venueTime),
   };
 }
 
@@ -59,7 +59,7 @@ function createGuestEntry(pass: HostedPass, venueTime: VenueTime): LookUpEntry {
     displayName: pass.guestName,
     email: null,
     hostName: formatUserName(pass.host),
-    verdict: evaluateGuestPassScan(pass, venueTime),
+    decision: evaluateGuestPassScan(pass, venueTime),
   };
 }
 
@@ -73,7 +73,7 @@ function createMemberEntry(
     displayName: formatUserName(member),
     email: member.email,
     tierName: member.tierName ?? undefined,
-    verdict: evaluateMemberScan(member, "valid", venueTime),
+    decision: evaluateMemberScan(member, "valid", venueTime),
   };
 }
 

@@ -58,13 +58,13 @@ export async function checkInMember(
     user.qrSecret,
     request,
   );
-  const verdict = evaluateMemberScan(user, verification, request.venueTime);
-  if (verdict.result === "invalid")
+  const decision = evaluateMemberScan(user, verification, request.venueTime);
+  if (decision.result === "invalid")
     return recordInvalidScan(database, request, "member");
   const log = createScanLog(
     request,
     { kind: "member", subjectId: user.id, userId: user.id },
-    verdict,
+    decision,
   );
   return recordScan(database, log, {
     displayName: formatUserName(user),
@@ -118,24 +118,24 @@ export async function checkInTicket(
     ticket.secret,
     request,
   );
-  const verdict = evaluateTicketScan(ticket, verification, request.venueTime, {
+  const decision = evaluateTicketScan(ticket, verification, request.venueTime, {
     isOverride: request.method === "override",
   });
-  if (verdict.result === "invalid")
+  if (decision.result === "invalid")
     return recordInvalidScan(database, request, "ticket");
   const log = createScanLog(
     request,
     { kind: "ticket", subjectId: id, userId: ticket.owner.id },
-    verdict,
+    decision,
   );
   const details = {
     displayName: formatUserName(ticket.owner),
     event: ticket.event,
   };
-  if (verdict.result !== "ok") return recordScan(database, log, details);
+  if (decision.result !== "ok") return recordScan(database, log, details);
   if (await admitTicket(database, log, ticket.secret))
     return createScanResponse(log, details);
-  // Either the request is a repeat, or the ticket changed after the read and needs a new verdict.
+  // Either the request is a repeat, or the ticket changed after the read and needs a new decision.
   return (
     (await findFirstResponse(database, log, details)) ??
     checkInTicket(context, request, credential)

@@ -1,10 +1,10 @@
 import type {
   ScanDetails,
   ScanResponse,
-  ScanVerdict,
+  ScanDecision,
 } from "@hotcue/core/api/scan";
 import type { ScanKind, VenueTime } from "@hotcue/core/model";
-import { INVALID_CODE_VERDICT } from "@hotcue/core/rules/scan";
+import { INVALID_CODE_DECISION } from "@hotcue/core/rules/scan";
 import { randomUUID } from "node:crypto";
 import type { Executor } from "../../db/database.ts";
 import { RefusalError } from "../../http/refusal.ts";
@@ -23,7 +23,7 @@ export type ScanRequest = Pick<
 export function createScanLog(
   { staffId, method, idempotencyKey, venueTime }: ScanRequest,
   subject: Pick<ScanLogRow, "kind" | "subjectId" | "userId">,
-  { result, reason, color, firstUsedAt }: ScanVerdict,
+  { result, reason, color, firstUsedAt }: ScanDecision,
 ): ScanLogRow {
   return {
     id: randomUUID(),
@@ -86,7 +86,7 @@ export function recordInvalidScan(
   const subject = { kind, subjectId: null, userId: null };
   return recordScan(
     executor,
-    createScanLog(request, subject, INVALID_CODE_VERDICT),
+    createScanLog(request, subject, INVALID_CODE_DECISION),
     { displayName: null },
   );
 }

@@ -14,20 +14,20 @@ import {
 type Props = { entry: LookUpEntry; onCheckIn: () => void };
 
 export default function LookUpRow({ entry, onCheckIn }: Props): ReactElement {
-  const { kind, displayName, email, ticketCounts, verdict } = entry;
-  const isValid = verdict.result === "ok";
+  const { kind, displayName, email, ticketCounts, decision } = entry;
+  const isValid = decision.result === "ok";
   const subtitleLines = [
     email !== displayName && email,
     describeSubject(entry),
     ticketCounts?.totalCount && formatTicketCounts(ticketCounts),
-    !isValid && verdict.reason,
+    !isValid && decision.reason,
   ];
   return (
     <ListRow
       title={displayName}
       subtitle={subtitleLines.filter(Boolean).join("\n")}
     >
-      {isValid || isEarlyTicket({ kind, ...verdict }) ? (
+      {isValid || isEarlyTicket({ kind, ...decision }) ? (
         <Button
           label="Check in"
           accessibilityLabel={`Check in ${displayName}, ${SCAN_KIND_LABELS[kind].toLowerCase()}`}
@@ -36,8 +36,8 @@ export default function LookUpRow({ entry, onCheckIn }: Props): ReactElement {
         />
       ) : (
         <Badge
-          label={getScanLabel(verdict)}
-          tone={SCAN_COLOR_TONES[verdict.color]}
+          label={getScanLabel(decision)}
+          tone={SCAN_COLOR_TONES[decision.color]}
         />
       )}
     </ListRow>
