@@ -24,6 +24,7 @@ import {
   createManualRequest,
 } from "@/src/lib/scanner/scanRequests";
 import { useScanSession } from "@/src/lib/scanner/useScanSession";
+import { useBackButton } from "@/src/lib/device/useBackButton";
 import { useIsAppActive } from "@/src/lib/device/useIsAppActive";
 import { useLayout } from "@/src/lib/ui/useLayout";
 
@@ -42,6 +43,9 @@ export default function ScannerPage(): ReactElement {
     checkInEndpoints.getArrivals,
     {},
     { refetchInterval: ARRIVALS_POLL_INTERVAL_MS },
+  );
+  useBackButton(
+    isFocused && isLookUpOpen ? () => setIsLookUpOpen(false) : undefined,
   );
 
   const overlay = session.attempt && (
