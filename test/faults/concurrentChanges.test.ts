@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, onTestFinished } from "vitest";
-import { runUntilBlocked } from "../support/openTransaction.ts";
+import { runUntilBlocked } from "../support/lockBarrier.ts";
 import { test } from "../support/serverTest.ts";
 import { createTestServer } from "../support/testServer.ts";
 import { expectConsistentRecords, OPERATIONS } from "./support/operations.ts";

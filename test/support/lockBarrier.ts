@@ -1,6 +1,7 @@
 import {
   connectDatabase,
   runInTransaction,
+  type Database,
   type Transaction,
 } from "@hotcue/server/db/database";
 import { createLogger } from "@hotcue/server/logger";
@@ -60,4 +61,27 @@ export async function runBehindLock<Responses>(
     await database.$client.end();
   }
   return responses;
+}
+
+/** Starts `sendRequest`, and resolves once it has finished or its statement `blockedQuery` waits for a lock. */
+export async function runUntilBlocked<Result>(
+  database: Database,
+  sendRequest: () => Promise<Result>,
+) {
+  let isSettled = false;
+  let blockedQuery: string | undefined;
+  const response = sendRequest().finally(() => (isSettled = true));
+
+  async function isBlocked() {
+    const { rows } = await database.$client.query(
+      "select query from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+    blockedQuery = rows[0]?.query;
+    return blockedQuery !== undefined;
+  }
+
+  await expect
+    .poll(() => isSettled || isBlocked(), { interval: 3, timeout: 20_000 })
+    .toBe(true);
+  return { response, blockedQuery };
 }

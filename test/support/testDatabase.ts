@@ -27,14 +27,14 @@ export type TestDatabase = Awaited<ReturnType<typeof createDatabase>>;
 async function createDatabase(templateName: string) {
   const name = `hotcue_test_${randomBytes(6).toString("hex")}`;
   await runMaintenanceQuery(`create database ${name} template ${templateName}`);
-  async function drop() {
+  async function dropDatabase() {
     // WITH (FORCE) fails for a role that may not signal an autovacuum worker.
     await runMaintenanceQuery(
       `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}' and usename = current_user`,
     );
     await runMaintenanceQuery(`drop database ${name}`);
   }
-  return { name, url: getDatabaseUrl(name), drop };
+  return { name, url: getDatabaseUrl(name), drop: dropDatabase };
 }
 
 /** Creates a database with no tables on the DATABASE_URL server. */

@@ -5,7 +5,7 @@ import {
   getWeekday,
   listCalendarDates,
 } from "../time/calendar.ts";
-import { mergeTimeRanges } from "../time/ranges.ts";
+import { mergeTimeRanges } from "../time/periods.ts";
 import { DAY_MS } from "../time/units.ts";
 import {
   getToday,

@@ -2,7 +2,7 @@ import type { Tier } from "../api/tiers.ts";
 import type { UserRole, VenueTime } from "../model.ts";
 import { addCalendarDays } from "../time/calendar.ts";
 import { formatDateTime, formatInstantPhrase } from "../time/format.ts";
-import { mergeTimeRanges } from "../time/ranges.ts";
+import { mergeTimeRanges } from "../time/periods.ts";
 import { DAY_MS, MINUTE_MS } from "../time/units.ts";
 import {
   getDayStart,

@@ -1,10 +1,9 @@
 import type { GuestPass, GuestPassAllowance } from "../api/guestPasses.ts";
 import { formatCount } from "../labels.ts";
-import type { Refusal, VenueTime } from "../model.ts";
+import type { GuestPassState, Refusal, VenueTime } from "../model.ts";
 import { addCalendarDays, getMonthStart } from "../time/calendar.ts";
 import { formatDate } from "../time/format.ts";
 import { getDayStart, getToday } from "../time/venueTime.ts";
-import { getGuestPassState } from "./guestPassState.ts";
 import type { Membership } from "./membership.ts";
 
 const MAX_DAYS_AHEAD = 60;
@@ -109,4 +108,14 @@ export function validateRevocation(
     default:
       return null;
   }
+}
+
+/** Returns the effective state: an active pass expires when its `visitDate` ends. */
+export function getGuestPassState(
+  pass: { state: GuestPassState; visitDate: string },
+  venueTime: VenueTime,
+): GuestPassState {
+  return pass.state === "active" && pass.visitDate < getToday(venueTime)
+    ? "expired"
+    : pass.state;
 }

@@ -16,7 +16,7 @@ import {
   getWallClockTime,
 } from "../time/venueTime.ts";
 import { hasEventEnded, type EventLifetime } from "./events.ts";
-import { getGuestPassState } from "./guestPassState.ts";
+import { getGuestPassState } from "./guestPasses.ts";
 import { getMembershipStatus, type Membership } from "./membership.ts";
 import type { CodeVerification } from "./qrCode.ts";
 

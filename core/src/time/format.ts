@@ -115,3 +115,12 @@ export function formatSpreadsheetDateTime(
 ): string {
   return `${getCalendarDate(instant, timeZone)} ${getWallClockTime(instant, timeZone)}`;
 }
+
+/** Returns "Today, 22:00", "Sat 9 Jan, 22:00" or, in another year, "9 Jan 2028, 22:00". */
+export function formatRelativeDateTime(
+  instant: Instant,
+  venueTime: VenueTime,
+): string {
+  const { timeZone } = venueTime;
+  return `${formatRelativeDate(getCalendarDate(instant, timeZone), venueTime)}, ${getWallClockTime(instant, timeZone)}`;
+}

@@ -12,8 +12,7 @@ import {
   isFutureBooking,
   validateBookingEditable,
 } from "@hotcue/core/rules/bookingState";
-import { parsePeriod } from "@hotcue/core/time/periods";
-import { mergeTimeRanges } from "@hotcue/core/time/ranges";
+import { mergeTimeRanges, parsePeriod } from "@hotcue/core/time/periods";
 import {
   bookings,
   studioClosures,

@@ -1,5 +1,5 @@
 import type { LogFilter } from "@hotcue/core/api/logs";
-import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
+import { formatRelativeDateTime } from "@hotcue/core/time/format";
 import type { ComponentProps, ReactElement } from "react";
 import DataTable from "@/src/components/DataTable";
 import type { Column, TableSource } from "@/src/components/DataTable/types";

@@ -4,7 +4,7 @@ import {
   type OrderFilter,
 } from "@hotcue/core/api/orders";
 import { ORDER_STATE_LABELS, REFUND_STATE_LABELS } from "@hotcue/core/labels";
-import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
+import { formatRelativeDateTime } from "@hotcue/core/time/format";
 import { useState, type ReactElement } from "react";
 import AppText from "@/src/components/AppText";
 import Badge from "@/src/components/Badge";

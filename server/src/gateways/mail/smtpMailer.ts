@@ -1,4 +1,5 @@
 import { createTransport } from "nodemailer";
+import { runWithTimeout } from "../../timeout.ts";
 import { GATEWAY_TIMEOUT_MS } from "../gateway.ts";
 import type { Mailer } from "./mailer.ts";
 
@@ -31,21 +32,15 @@ export function createSmtpMailer({
     socketTimeout: timeoutMs,
   });
 
-  // The transport's timeouts apply to each step; this one applies to the whole exchange.
-  function enforceTimeout(exchange: Promise<unknown>): Promise<void> {
-    return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => {
-        reject(new Error(`SMTP exchange timed out after ${timeoutMs} ms`));
-      }, timeoutMs);
-      void exchange
-        .then(() => resolve(), reject)
-        .finally(() => clearTimeout(timer));
-    });
-  }
-
+  // The transport's timeouts apply to each step; `runWithTimeout` applies to the whole exchange.
   return {
-    sendMail: ({ to, subject, text, html }) =>
-      enforceTimeout(transport.sendMail({ from, to, subject, text, html })),
-    verifyConnection: () => enforceTimeout(transport.verify()),
+    async sendMail({ to, subject, text, html }) {
+      await runWithTimeout(timeoutMs, () =>
+        transport.sendMail({ from, to, subject, text, html }),
+      );
+    },
+    async verifyConnection() {
+      await runWithTimeout(timeoutMs, () => transport.verify());
+    },
   };
 }

@@ -5,10 +5,10 @@ import {
 } from "@hotcue/core/api/doors";
 import { evaluateDoorAccess } from "@hotcue/core/rules/doorAccess";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { setTimeout as delay } from "node:timers/promises";
 import { getVenueTime, type AppContext } from "../../context.ts";
 import { requireRecord } from "../../http/refusal.ts";
+import { runWithTimeout } from "../../timeout.ts";
 import { loadAccessInput } from "./accessService.ts";
 import {
   completeUnlockLog,
@@ -37,15 +37,13 @@ async function sendLockCommand(
       result: "lock_error",
       reason: "Unlocking from the app isn't set up yet. Please ask staff.",
     };
-  const signal = AbortSignal.timeout(LOCK_TIMEOUT_MS);
   try {
-    const outcome = await Promise.race([
+    const outcome = await runWithTimeout(LOCK_TIMEOUT_MS, (signal) =>
       lockGateway.open(door.lockDeviceId, signal),
-      once(signal, "abort").then(() => "timeout"),
-    ]);
+    );
     if (outcome === "ok")
       return { result: "ok", reason: `${door.name} unlocked` };
-    logger.warn({ doorId: door.id, outcome }, "lock did not open");
+    logger.warn({ doorId: door.id }, "lock did not open");
   } catch (error) {
     logger.warn({ doorId: door.id, err: error }, "lock command failed");
   }

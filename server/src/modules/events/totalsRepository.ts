@@ -1,26 +1,8 @@
 import type { EventTotals } from "@hotcue/core/api/events";
-import {
-  and,
-  eq,
-  isNotNull,
-  isNull,
-  ne,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from "drizzle-orm";
+import { and, eq, isNotNull, isNull, ne } from "drizzle-orm";
+import { countWhere, sumWhere } from "../../db/aggregates.ts";
 import { getOnlyRow, type Executor } from "../../db/database.ts";
 import { orders, tickets } from "../../db/schema/ticketing.ts";
-
-function sumWhere(value: SQLWrapper, condition: SQL | undefined): SQL<number> {
-  return sql`coalesce(sum(${value}) filter (where ${condition}), 0)`.mapWith(
-    Number,
-  );
-}
-
-function countWhere(condition: SQL | undefined): SQL<number> {
-  return sumWhere(sql`1`, condition);
-}
 
 export async function getEventTotals(
   executor: Executor,

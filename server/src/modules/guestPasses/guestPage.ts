@@ -1,7 +1,7 @@
 import { GUEST_PAGE_PATH } from "@hotcue/core/api/guestPasses";
 import { GUEST_PASS_STATE_LABELS } from "@hotcue/core/labels";
 import type { GuestPassState } from "@hotcue/core/model";
-import { getGuestPassState } from "@hotcue/core/rules/guestPassState";
+import { getGuestPassState } from "@hotcue/core/rules/guestPasses";
 import { formatGuestCode, parseCode } from "@hotcue/core/rules/qrCode";
 import { formatDate } from "@hotcue/core/time/format";
 import { getWallClockTime } from "@hotcue/core/time/venueTime";

@@ -10,11 +10,11 @@ import type { PageQuery } from "@hotcue/core/api/paging";
 import type { VenueTime } from "@hotcue/core/model";
 import {
   getAllowancePeriod,
+  getGuestPassState,
   validateAllowance,
   validateRevocation,
   validateVisitDate,
 } from "@hotcue/core/rules/guestPasses";
-import { getGuestPassState } from "@hotcue/core/rules/guestPassState";
 import { validateActiveMembership } from "@hotcue/core/rules/membership";
 import { getToday } from "@hotcue/core/time/venueTime";
 import { getVenueTime, type AppContext } from "../../context.ts";

@@ -7,7 +7,7 @@ import {
   createTestTier,
   createTestUser,
 } from "../../../../test/support/factories.ts";
-import { runWhileUncommitted } from "../../../../test/support/openTransaction.ts";
+import { runBehindLock } from "../../../../test/support/lockBarrier.ts";
 import { test } from "../../../../test/support/serverTest.ts";
 import type { TestServer } from "../../../../test/support/testServer.ts";
 import { createUploadForm } from "../../../../test/support/upload.ts";
@@ -182,15 +182,15 @@ test("an edit that commits during an import is kept", async ({ server }) => {
   const { importFile, findUser, tier } = await createImporter(server);
   const user = await createTestUser(server);
 
-  await runWhileUncommitted(
-    server,
-    (transaction) =>
+  await runBehindLock(server, {
+    blockedCount: 1,
+    acquireLocks: (transaction) =>
       updateUserRow(transaction, user.id, {
         status: "suspended",
         displayName: "Edited",
       }),
-    () => importFile(`${HEADER}${user.email},,Resident,`),
-  );
+    startRequests: () => importFile(`${HEADER}${user.email},,Resident,`),
+  });
 
   expect(await findUser(user.email)).toMatchObject({
     status: "suspended",
@@ -204,16 +204,16 @@ test("an account that is created during an import gets its row's values", async 
 }) => {
   const { importFile, findUser } = await createImporter(server);
 
-  await runWhileUncommitted(
-    server,
-    (transaction) =>
+  await runBehindLock(server, {
+    blockedCount: 1,
+    acquireLocks: (transaction) =>
       findOrCreateUser(
         transaction,
         "new@example.org",
         server.clock.getCurrentTime(),
       ),
-    () => importFile(`${HEADER}new@example.org,Noor,Resident,`),
-  );
+    startRequests: () => importFile(`${HEADER}new@example.org,Noor,Resident,`),
+  });
 
   expect(await findUser("new@example.org")).toMatchObject({
     status: "active",

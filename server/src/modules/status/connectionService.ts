@@ -1,9 +1,8 @@
 import type { ServiceStatus } from "@hotcue/core/api/status";
-import { SECOND_MS } from "@hotcue/core/time/units";
-import { setTimeout as delay } from "node:timers/promises";
 import type { Gateways } from "../../context.ts";
 import { GATEWAY_TIMEOUT_MS, type Gateway } from "../../gateways/gateway.ts";
 import { serializeError } from "../../logger.ts";
+import { runWithTimeout } from "../../timeout.ts";
 
 type ConnectionResult = Pick<ServiceStatus, "state" | "failureMessage">;
 
@@ -32,18 +31,13 @@ const SERVICES: (Pick<ServiceStatus, "name" | "settingNames"> & {
   },
 ];
 
-async function rejectAfter(timeoutMs: number): Promise<never> {
-  await delay(timeoutMs, undefined, { ref: false });
-  throw new Error(`No answer within ${timeoutMs / SECOND_MS} s`);
-}
-
 async function checkConnection(
   gateway: Gateway | null,
   timeoutMs: number,
 ): Promise<ConnectionResult> {
   if (!gateway) return { state: "not_configured", failureMessage: null };
   try {
-    await Promise.race([gateway.verifyConnection(), rejectAfter(timeoutMs)]);
+    await runWithTimeout(timeoutMs, () => gateway.verifyConnection());
     return { state: "connected", failureMessage: null };
   } catch (error) {
     return { state: "failing", failureMessage: serializeError(error).message };

@@ -56,7 +56,7 @@ test("a gateway that never settles times out while the others are checked concur
     { state: "connected" },
     { state: "connected" },
     { state: "connected" },
-    { state: "failing", failureMessage: "No answer within 0.05 s" },
+    { state: "failing", failureMessage: "Timed out after 50 ms" },
   ]);
 });
 

@@ -10,7 +10,7 @@ import {
   evaluateDoorAccess,
   listDoorConditions,
 } from "@hotcue/core/rules/doorAccess";
-import { getGuestPassState } from "@hotcue/core/rules/guestPassState";
+import { getGuestPassState } from "@hotcue/core/rules/guestPasses";
 import { getVenueTime, type AppContext } from "../../context.ts";
 import { mapPage } from "../../db/paging.ts";
 import { requireRecord } from "../../http/refusal.ts";

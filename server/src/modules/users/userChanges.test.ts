@@ -10,7 +10,7 @@ import {
   createTestTier,
   createTestUser,
 } from "../../../../test/support/factories.ts";
-import { runWhileUncommitted } from "../../../../test/support/openTransaction.ts";
+import { runBehindLock } from "../../../../test/support/lockBarrier.ts";
 import { test } from "../../../../test/support/serverTest.ts";
 import { toInstant } from "../../../../test/support/venueTime.ts";
 import { auditLogs } from "../../db/schema/auditLogs.ts";
@@ -198,20 +198,20 @@ test("of two admins who demote each other at once, one remains", async ({
   const firstAdmin = await createTestAdmin(server);
   const secondAdmin = await createTestAdmin(server);
 
-  const response = await runWhileUncommitted(
-    server,
-    async (transaction) => {
+  const response = await runBehindLock(server, {
+    blockedCount: 1,
+    acquireLocks: async (transaction) => {
       await assertAnotherAdminRemains(
         transaction,
         await lockUser(transaction, firstAdmin.id),
       );
       await updateUserRow(transaction, firstAdmin.id, { role: "member" });
     },
-    () =>
+    startRequests: () =>
       server.sendRequest(firstAdmin, `PATCH /admin/users/${secondAdmin.id}`, {
         role: "member",
       }),
-  );
+  });
 
   expect(response.body.code).toBe("last_admin");
 });

@@ -1,7 +1,7 @@
 import type { VenueEvent } from "@hotcue/core/api/events";
 import { adminOrderEndpoints } from "@hotcue/core/api/orders";
 import { formatNumber } from "@hotcue/core/labels";
-import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
+import { formatRelativeDateTime } from "@hotcue/core/time/format";
 import { useState, type ReactElement } from "react";
 import AdminResourcePage from "@/src/components/AdminResourcePage";
 import Button from "@/src/components/Button";

@@ -1,5 +1,5 @@
 import { statusEndpoints, type FailedJob } from "@hotcue/core/api/status";
-import { formatRelativeDateTime } from "@hotcue/core/time/relativeDateTime";
+import { formatRelativeDateTime } from "@hotcue/core/time/format";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Button from "@/src/components/Button";

@@ -1,7 +1,7 @@
 import type { GuestPass } from "@hotcue/core/api/guestPasses";
 import { GUEST_PASS_STATE_LABELS } from "@hotcue/core/labels";
 import type { VenueTime } from "@hotcue/core/model";
-import { getGuestPassState } from "@hotcue/core/rules/guestPassState";
+import { getGuestPassState } from "@hotcue/core/rules/guestPasses";
 import { formatRelativeDate } from "@hotcue/core/time/format";
 import { getWallClockTime } from "@hotcue/core/time/venueTime";
 import type { ReactElement } from "react";
