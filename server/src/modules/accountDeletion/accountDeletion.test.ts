@@ -12,7 +12,6 @@ import {
   payOrder,
   placeOrder,
 } from "../../../../test/support/ticketing.ts";
-import { expectTicketingInvariants } from "../../../../test/support/ticketingInvariants.ts";
 import { createUploadForm } from "../../../../test/support/upload.ts";
 import { toInstant } from "../../../../test/support/venueTime.ts";
 import { bookings } from "../../db/schema/bookings.ts";
