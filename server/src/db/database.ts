@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import { Socket } from "node:net";
 import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
 import { memoizeByKey } from "../memoize.ts";
@@ -10,6 +11,20 @@ export type Transaction = NodePgDatabase & { $client: PoolClient };
 
 const DRIZZLE_OPTIONS = { casing: "snake_case" } as const;
 
+/** Longer than the 10 s after which the pool closes an idle connection, so only a waiting query reaches it. */
+const SOCKET_TIMEOUT_MS = 30_000;
+
+// Frees a connection whose peer vanished without closing it, as in a database failover.
+// pg's `query_timeout` does the same with a timer for each query, which adds 100 MB under load.
+function createDatabaseSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SOCKET_TIMEOUT_MS, () =>
+    socket.destroy(
+      new Error(`The database sent nothing for ${SOCKET_TIMEOUT_MS} ms`),
+    ),
+  );
+}
+
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
@@ -20,8 +35,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     // JIT compilation takes longer than any of our queries.
     options: "-c random_page_cost=1.1 -c jit=off",
     connectionTimeoutMillis: 8_000,
-    // Frees a connection whose peer vanished without closing it, as in a database failover.
-    query_timeout: 30_000,
+    stream: createDatabaseSocket,
     // Releases the row locks of a process that stopped mid-transaction.
     idle_in_transaction_session_timeout: 30_000,
   });
