@@ -73,6 +73,9 @@ test("an event of 22:00–04:00 is listed and on sale until it ends", async ({
 
 test.for([
   ["SOIREE disco", ["Disco Soirée"]],
+  ["D so", ["Disco Soirée"]],
+  ["in", []],
+  ["iny", ["100% Vinyl"]],
   ["%", ["100% Vinyl"]],
   ["_", []],
   ["\\", []],
