@@ -117,6 +117,13 @@ export async function createBooking(
     );
   }
   assertBookable(validateBookingRequest(request, facts, venueTime));
+  if (
+    facts.user.status === user.status &&
+    facts.user.expiresAt === user.expiresAt
+  )
+    throw new Error(
+      `insertBookingIfFree refused booking ${booking.id}, which validateBookingRequest allows`,
+    );
   // The membership changed after `user` was read, and the new one allows the booking.
   return createBooking(
     context,

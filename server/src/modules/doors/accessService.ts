@@ -7,8 +7,9 @@ import {
 import { getVenueTime, type AppContext } from "../../context.ts";
 import type { Database } from "../../db/database.ts";
 import { requireRecord } from "../../http/refusal.ts";
+import { listUpcomingBookings } from "../bookings/upcomingRepository.ts";
 import { findUserWithTier } from "../users/repository.ts";
-import { doorRepository, listDoorBookings } from "./repository.ts";
+import { doorRepository } from "./repository.ts";
 
 /** Loads every input of the unlock rule but the door. */
 export async function loadAccessInput(
@@ -18,7 +19,7 @@ export async function loadAccessInput(
 ): Promise<Omit<DoorAccessInput, "door">> {
   const [member, bookings] = await Promise.all([
     findUserWithTier(database, userId),
-    listDoorBookings(database, userId, now),
+    listUpcomingBookings(database, userId, now),
   ]);
   return { ...requireRecord(member, "member"), bookings };
 }

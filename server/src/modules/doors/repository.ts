@@ -1,50 +1,13 @@
 import type { UnlockResponse } from "@hotcue/core/api/doors";
-import type { DoorAccessInput } from "@hotcue/core/rules/doorAccess";
-import { and, eq, gt, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { createArchivableRepository } from "../../db/archivable.ts";
-import {
-  definePreparedQuery,
-  getOnlyRow,
-  type Executor,
-} from "../../db/database.ts";
-import { bookings, studios } from "../../db/schema/bookings.ts";
+import { getOnlyRow, type Executor } from "../../db/database.ts";
 import { doors, unlockLogs } from "../../db/schema/doors.ts";
 
 export type DoorRow = typeof doors.$inferSelect;
 export type UnlockLogRow = typeof unlockLogs.$inferSelect;
 
 export const doorRepository = createArchivableRepository(doors);
-
-const getDoorBookingsQuery = definePreparedQuery((executor) =>
-  executor
-    .select({
-      doorId: studios.doorId,
-      startsAt: bookings.startsAt,
-      endsAt: bookings.endsAt,
-    })
-    .from(bookings)
-    .innerJoin(studios, eq(studios.id, bookings.studioId))
-    .where(
-      and(
-        eq(bookings.userId, sql.placeholder("userId")),
-        eq(bookings.state, "confirmed"),
-        gt(bookings.endsAt, sql.placeholder("now")),
-      ),
-    )
-    .prepare("list_door_bookings"),
-);
-
-/** Lists the user's confirmed bookings that have not ended. */
-export function listDoorBookings(
-  executor: Executor,
-  userId: string,
-  now: Date,
-): Promise<DoorAccessInput["bookings"]> {
-  return getDoorBookingsQuery(executor).execute({
-    userId,
-    now: now.toISOString(),
-  });
-}
 
 /** Inserts `log`. When `log` is pending and the user has a pending log for that door, returns that one instead. */
 export async function insertUnlockLog(

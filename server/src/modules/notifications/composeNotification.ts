@@ -4,13 +4,10 @@ import {
   formatTimeRange,
 } from "@hotcue/core/time/format";
 import { getVenueTime, type AppContext } from "../../context.ts";
+import { listUpcomingBookings } from "../bookings/upcomingRepository.ts";
 import type { UserRow } from "../users/repository.ts";
 import type { NotificationRequest } from "./reminderRepository.ts";
-import {
-  findGuestArrival,
-  findUpcomingBooking,
-  findUpcomingEvent,
-} from "./subjectRepository.ts";
+import { findGuestArrival, findUpcomingEvent } from "./subjectRepository.ts";
 
 export type Notification = { title: string; body: string; screenPath: string };
 
@@ -24,15 +21,17 @@ export async function composeNotification(
   const venueTime = getVenueTime(context);
   switch (request.kind) {
     case "bookingReminder": {
-      const booking = await findUpcomingBooking(
+      const bookings = await listUpcomingBookings(
         database,
-        request,
+        user.id,
         venueTime.now,
       );
-      if (!booking) return null;
+      const booking = bookings.find(({ id }) => id === request.subjectId);
+      if (!booking || booking.startsAt <= venueTime.now.toISOString())
+        return null;
       return {
         title: `Your session starts ${formatInstantPhrase(booking.startsAt, venueTime)}`,
-        body: `${booking.name} is booked for you, ${formatTimeRange(booking.startsAt, booking.endsAt, venueTime.timeZone)}.`,
+        body: `${booking.studioName} is booked for you, ${formatTimeRange(booking.startsAt, booking.endsAt, venueTime.timeZone)}.`,
         screenPath: "bookings",
       };
     }
@@ -40,7 +39,7 @@ export async function composeNotification(
       const event = await findUpcomingEvent(database, request, venueTime.now);
       if (!event) return null;
       return {
-        title: `${event.name} starts ${formatInstantPhrase(event.startsAt, venueTime)}`,
+        title: `${event.title} starts ${formatInstantPhrase(event.startsAt, venueTime)}`,
         body: "Show your ticket's live code at the door.",
         screenPath: "tickets",
       };

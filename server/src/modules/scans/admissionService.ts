@@ -13,6 +13,7 @@ import {
 import type { AppContext } from "../../context.ts";
 import { runInTransaction } from "../../db/database.ts";
 import { computeHmac } from "../../secrets.ts";
+import { listUpcomingBookings } from "../bookings/upcomingRepository.ts";
 import { enqueueGuestArrival } from "../notifications/guestArrival.ts";
 import { findUserWithTier } from "../users/repository.ts";
 import {
@@ -25,7 +26,6 @@ import {
 } from "./recordScan.ts";
 import {
   admitTicket,
-  findNextBooking,
   findScannedTicket,
   lockScannedPass,
   markPassCheckedIn,
@@ -66,10 +66,15 @@ export async function checkInMember(
     { kind: "member", subjectId: user.id, userId: user.id },
     decision,
   );
+  const [booking] = await listUpcomingBookings(
+    database,
+    user.id,
+    request.venueTime.now,
+  );
   return recordScan(database, log, {
     displayName: formatUserName(user),
     tierName: tier?.name,
-    booking: await findNextBooking(database, user.id, request.venueTime.now),
+    booking,
   });
 }
 

@@ -1,6 +1,5 @@
-import type { ScanDetails } from "@hotcue/core/api/scan";
 import type { ScannedTicket } from "@hotcue/core/rules/scan";
-import { and, eq, gt, isNull, sql, type SQL } from "drizzle-orm";
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
 import {
   buildLookupCondition,
   defineBatchedLookup,
@@ -10,7 +9,6 @@ import {
   type Executor,
   type Transaction,
 } from "../../db/database.ts";
-import { bookings, studios } from "../../db/schema/bookings.ts";
 import { guestPasses } from "../../db/schema/guestPasses.ts";
 import { scanLogs } from "../../db/schema/scanLogs.ts";
 import { events, tickets } from "../../db/schema/ticketing.ts";
@@ -146,38 +144,4 @@ export async function markPassCheckedIn(
     .update(guestPasses)
     .set({ state: "checked_in", checkedInAt: log.at, checkedInBy: log.staffId })
     .where(eq(guestPasses.id, guestPassId));
-}
-
-const getNextBookingQuery = definePreparedQuery((executor) =>
-  executor
-    .select({
-      studioName: studios.name,
-      startsAt: bookings.startsAt,
-      endsAt: bookings.endsAt,
-    })
-    .from(bookings)
-    .innerJoin(studios, eq(studios.id, bookings.studioId))
-    .where(
-      and(
-        eq(bookings.userId, sql.placeholder("userId")),
-        eq(bookings.state, "confirmed"),
-        gt(bookings.endsAt, sql.placeholder("now")),
-      ),
-    )
-    .orderBy(bookings.startsAt)
-    .limit(1)
-    .prepare("find_scanned_member_booking"),
-);
-
-/** Returns the user's current booking, otherwise the next one. */
-export async function findNextBooking(
-  executor: Executor,
-  userId: string,
-  now: Date,
-): Promise<ScanDetails["booking"]> {
-  const [booking] = await getNextBookingQuery(executor).execute({
-    userId,
-    now: now.toISOString(),
-  });
-  return booking;
 }

@@ -22,6 +22,7 @@ import {
   sql,
   type SQL,
 } from "drizzle-orm";
+import { countWhere } from "../../db/aggregates.ts";
 import {
   getOnlyRow,
   type Executor,
@@ -101,17 +102,15 @@ export async function countUsers(
   venueTime: VenueTime,
 ): Promise<UserCounts> {
   const conditions = buildFilterConditions(venueTime);
-  const countMatches = (filter: UserFilter): SQL<number> =>
-    sql`count(*) filter (where ${conditions[filter]})`.mapWith(Number);
   return getOnlyRow(
     await executor
       .select({
         all: count(),
-        pending: countMatches("pending"),
-        active: countMatches("active"),
-        suspended: countMatches("suspended"),
-        expired: countMatches("expired"),
-        expiring: countMatches("expiring"),
+        pending: countWhere(conditions.pending),
+        active: countWhere(conditions.active),
+        suspended: countWhere(conditions.suspended),
+        expired: countWhere(conditions.expired),
+        expiring: countWhere(conditions.expiring),
       })
       .from(users)
       .where(buildUserCondition({ search }, venueTime)),
