@@ -34,7 +34,7 @@ async function createMemberWithBookingAndPass(
   return scenario;
 }
 
-test("assigning Resident for 30 days activates a pending member's card", async ({
+test("acceptance check 2: assigning Resident for 30 days activates a pending member's card", async ({
   server,
   openApp,
 }) => {

@@ -15,7 +15,7 @@ function getOption(page: Page, name: string) {
   return page.getByRole("radio", { name, exact: true });
 }
 
-test("a studio door needs a booking, enables itself 15 minutes before it and logs the unlock", async ({
+test("acceptance check 8: a studio door needs a booking, enables itself 15 minutes before it and logs the unlock", async ({
   server,
   openApp,
   advanceTime,
@@ -52,7 +52,7 @@ test("a studio door needs a booking, enables itself 15 minutes before it and log
   ]);
 });
 
-test("18:30–19:30 is rejected as an overlap of 18:00–19:00, as is a length that runs into it", async ({
+test("acceptance check 9: 18:30–19:30 is rejected as an overlap of 18:00–19:00, as is a length that runs into it", async ({
   server,
   openApp,
 }) => {
