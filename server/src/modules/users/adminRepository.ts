@@ -33,9 +33,8 @@ import { guestPasses } from "../../db/schema/guestPasses.ts";
 import { tiers } from "../../db/schema/tiers.ts";
 import { users } from "../../db/schema/users.ts";
 import { buildSearchCondition } from "../../db/search.ts";
-import { generateSecret } from "../../secrets.ts";
 import { selectUsersByName } from "./nameSearch.ts";
-import type { UserRow } from "./repository.ts";
+import { createUserValues, type UserRow } from "./repository.ts";
 
 export type AdminUserRow = UserRow & { tierName: string | null };
 
@@ -126,11 +125,7 @@ export async function insertUser(
   return getOnlyRow(
     await transaction
       .insert(users)
-      .values({
-        email,
-        qrSecret: generateSecret(),
-        createdAt: now.toISOString(),
-      })
+      .values(createUserValues(email, now))
       .returning(),
   );
 }

@@ -56,6 +56,14 @@ export async function lockUser(
   return user;
 }
 
+/** Returns the column values of a new pending user. */
+export function createUserValues(
+  email: string,
+  now: Date,
+): typeof users.$inferInsert {
+  return { email, qrSecret: generateSecret(), createdAt: now.toISOString() };
+}
+
 /** Returns the user with `email`, locked, and creates a pending one if there is none. */
 export async function findOrCreateUser(
   transaction: Transaction,
@@ -65,11 +73,7 @@ export async function findOrCreateUser(
   return getOnlyRow(
     await transaction
       .insert(users)
-      .values({
-        email,
-        qrSecret: generateSecret(),
-        createdAt: now.toISOString(),
-      })
+      .values(createUserValues(email, now))
       // Assigning a non-key column takes the same lock as `lockUser`.
       .onConflictDoUpdate({
         target: users.email,
